@@ -1,0 +1,3 @@
+import { findTestModel, makeTestModel } from './test-model/test-model';
+
+console.log(findTestModel() ?? makeTestModel());
