@@ -15,5 +15,6 @@ export const LIMITS = {
   tutorReply: 8000,
   freeUsesPerDay: 3,
   quizLength: { min: 5, max: 30 },
+  sessionPlan: 200_000,
   trashDays: 30,
 } as const;

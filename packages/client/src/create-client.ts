@@ -1,0 +1,31 @@
+import type { Clock } from '@flashcard-quiz/core/time';
+import { v7 as uuid } from 'uuid';
+import { createApi, type ApiOptions } from './api/api-client';
+import type { Device } from './device';
+import { createDrafts } from './drafts/drafts';
+import type { SqliteConnection } from './store/sqlite-dialect';
+import { Store } from './store/store';
+
+export interface ClientOptions extends ApiOptions {
+  db: SqliteConnection;
+  clock: Clock;
+  /** Whose database this is. Without one nothing is queued or synced. */
+  userId?: string;
+  newId?: () => string;
+}
+
+/** Everything that the app can do, without a screen. */
+export async function createClient(options: ClientOptions) {
+  const { db, clock, userId = null, newId = () => uuid() } = options;
+  const store = await Store.open(db, clock, userId !== null);
+  const device: Device = { store, api: createApi(options), clock, newId, userId };
+
+  return {
+    ...device,
+    drafts: createDrafts(device),
+
+    close: () => store.close(),
+  };
+}
+
+export type Client = Awaited<ReturnType<typeof createClient>>;

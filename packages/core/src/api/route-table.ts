@@ -1,0 +1,9 @@
+import { healthRoutes } from './routes/health';
+
+/** Every route of the API. The server must handle each, and the client can call no other. */
+export const ROUTES = {
+  ...healthRoutes,
+};
+
+export type Routes = typeof ROUTES;
+export type RouteName = keyof Routes;
