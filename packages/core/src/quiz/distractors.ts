@@ -2,7 +2,7 @@ import { inRandomOrder, type Random } from '../random';
 import { answerKind, startsWithCapital, type AnswerKind } from './answer-kind';
 import { contentWords } from './content-words';
 import type { QuizCard } from './question';
-import { backOf, distinctBacks, wrongAnswers, type Back } from './wrong-answers';
+import { backOf, distinctBacks, wrongAnswerTest, type Back } from './wrong-answers';
 
 interface Traits {
   kind: AnswerKind;
@@ -64,12 +64,17 @@ function implausibility(answer: Traits, option: Traits): number {
   );
 }
 
+function remembered<Input, Output>(work: (input: Input) => Output): (input: Input) => Output {
+  const known = new Map<Input, Output>();
+  return (input) => {
+    const output = known.get(input) ?? work(input);
+    known.set(input, output);
+    return output;
+  };
+}
+
 /** Returns up to `count` different backs that are wrong for the card's front, likeliest first. */
-export type DistractorPicker = (
-  card: QuizCard,
-  sameFront: readonly QuizCard[],
-  count: number,
-) => string[];
+type DistractorPicker = (card: QuizCard, sameFront: readonly QuizCard[], count: number) => string[];
 
 export function distractorPicker(cards: readonly QuizCard[], random: Random): DistractorPicker {
   // A sample of a large deck would miss its few years or doses, so they get one of their own.
@@ -79,12 +84,8 @@ export function distractorPicker(cards: readonly QuizCard[], random: Random): Di
     ...distinctBacks(inRandomOrder(numericCards, random), NUMERIC_POOL_SIZE),
   ];
 
-  const knownTraits = new Map<QuizCard, Traits>();
-  const traits = (card: QuizCard) => {
-    const found = knownTraits.get(card) ?? traitsOf(card);
-    knownTraits.set(card, found);
-    return found;
-  };
+  const traits = remembered(traitsOf);
+  const isWrongFor = remembered(wrongAnswerTest);
 
   return (card, sameFront, count) => {
     const index = cards.indexOf(card);
@@ -100,7 +101,8 @@ export function distractorPicker(cards: readonly QuizCard[], random: Random): Di
       (back.items.some((item) => items.includes(item)) ? 200 : 0) +
       random(JITTER * 100) / 100;
 
-    return wrongAnswers(sameFront, [...candidates.values()])
+    return [...candidates.values()]
+      .filter(isWrongFor(sameFront))
       .map((back) => ({ text: back.card.back, cost: cost(back) }))
       .sort((a, b) => a.cost - b.cost)
       .slice(0, count)

@@ -34,7 +34,8 @@ function canAskFront({ front, back }: QuizCard): boolean {
   const words = contentWords(front);
   const backWords = contentWords(back);
   const isGivenAway = words.length > 0 && words.every((word) => backWords.includes(word));
-  return isTypeable(front) && !NOT_A_TERM.test(term) && !isGivenAway;
+  const needsOtherKeyboard = !/[a-z\d]/.test(term) && /[A-Za-z]/.test(back);
+  return isTypeable(front) && !NOT_A_TERM.test(term) && !isGivenAway && !needsOtherKeyboard;
 }
 
 /** Prefers figures, then names, then long words; never by choice one that can be read elsewhere. */
@@ -48,6 +49,7 @@ function keyTerm({ front, back }: QuizCard): { start: number; end: number } {
 
   let best = { start: 0, end: Array.from(back).slice(0, 4).join('').length, score: -Infinity };
   for (const { 0: term, index: start } of terms) {
+    if (!isTypeable(term)) continue;
     const end = start + term.length;
     const opensSentence = /(?:^|[.!?:;\n•(-])\s*$/.test(back.slice(Math.max(0, start - 3), start));
     const isNumber = /^[-−]?\d/.test(term);

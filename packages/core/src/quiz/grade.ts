@@ -35,6 +35,7 @@ function fairForms(answer: string): string[] {
   return [
     answer,
     answer.replace(REMARK, ''),
+    answer.replace(REMARK, '').replace(/^to (?=[a-z]{2})/, ''),
     // m2 can only mean m², whereas 102 is not 10².
     answer.replace(/([A-Za-z])([⁰¹²³⁴-⁻]+)/g, (_, letter: string, raised: string) => {
       return letter + raised.normalize('NFKC');
@@ -74,7 +75,12 @@ function judge({
   if (exact !== undefined) return ['correct', exact];
 
   const rivals = otherAnswers.filter((other) => answerKey(other, strictSpelling) === key);
-  const match = findForm((form) => answerKey(form, strictSpelling) === key);
+  // "x-sin x" may be a subtraction, so dashes are also compared as signs.
+  const signedKey = (text: string) => answerKey(text.replace(/[-‐-―−]/g, ' - '), strictSpelling);
+  const typedSignedKey = signedKey(typed);
+  const match = findForm(
+    (form) => answerKey(form, strictSpelling) === key || signedKey(form) === typedSignedKey,
+  );
   if (match !== undefined) {
     const isRival = (other: string) =>
       isSameSpelling(typed, other) && !fairForms(match).some((form) => isSameSpelling(form, other));

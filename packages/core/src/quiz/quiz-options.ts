@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { findLookAlikes } from './look-alikes';
 import { WRONG_OPTIONS, type QuestionType, type QuizCard } from './question';
-import { distinctBacks, wrongAnswers } from './wrong-answers';
+import { distinctBacks, wrongAnswerTest } from './wrong-answers';
 
 /** `needed` counts cards or different answers, as the reason says. */
 export type Availability =
@@ -14,13 +14,17 @@ export interface QuizOptions {
   maxLength: number;
 }
 
+const CARDS_TRIED = 50;
+
 /** The largest number of wrong options that a card can get, counted no further than is needed. */
 function mostWrongOptions(cards: readonly QuizCard[]): number {
-  const backs = distinctBacks(cards, 50);
-  const fronts = backs.map(({ card }) => card.front);
+  const backs = distinctBacks(cards, CARDS_TRIED);
+  const fronts = [...cards.slice(0, CARDS_TRIED), ...backs.map(({ card }) => card)].map(
+    (card) => card.front,
+  );
   let most = 0;
   for (const sameFront of new Set(findLookAlikes(cards, 'front', fronts))) {
-    most = Math.max(most, wrongAnswers(sameFront, backs).length);
+    most = Math.max(most, backs.filter(wrongAnswerTest(sameFront)).length);
     if (most >= WRONG_OPTIONS) break;
   }
   return most;

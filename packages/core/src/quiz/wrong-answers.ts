@@ -38,13 +38,11 @@ function isWithin(part: Back, whole: Back): boolean {
   );
 }
 
-/** The candidates that are right for none of the given cards, which all have the same front. */
-export function wrongAnswers(sameFront: readonly QuizCard[], candidates: readonly Back[]): Back[] {
+/** Tells whether a back is right for none of the given cards, which all have the same front. */
+export function wrongAnswerTest(sameFront: readonly QuizCard[]): (candidate: Back) => boolean {
   const right = distinctBacks(sameFront, Infinity);
   const rightKeys = new Set(right.map((back) => back.key));
-  return candidates.filter(
-    (candidate) =>
-      !rightKeys.has(candidate.key) &&
-      !right.some((back) => isWithin(candidate, back) || isWithin(back, candidate)),
-  );
+  return (candidate) =>
+    !rightKeys.has(candidate.key) &&
+    !right.some((back) => isWithin(candidate, back) || isWithin(back, candidate));
 }
