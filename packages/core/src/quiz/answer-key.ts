@@ -9,6 +9,8 @@ const HYPHEN_IN_WORD = new RegExp(`([${LETTERS}]{2})-(?=[${LETTERS}])|-(?=[${LET
 const APOSTROPHE_IN_WORD = new RegExp(`([${LETTERS}])'(?=[${LETTERS}])`, 'g');
 const EXCLAMATION = new RegExp(`([${LETTERS}]{2}) ?[!?]+`, 'g');
 
+/** The apostrophe that Unicode counts as a letter, which keeps "it's" one word. */
+const APOSTROPHE_LETTER = '\u02bc';
 const SEPARATORS = new Set([',', ';', '.', '"', '、', '。', '¿', '¡']);
 const ARTICLE = /^(?:the|an?|ang(?: mga)?) (?=\S\S)/i;
 /** Here the A is a name, as in blood type A positive. */
@@ -34,22 +36,26 @@ function asTyped(text: string): string {
 }
 
 function withoutOptionalPunctuation(text: string): string {
-  return text
-    .replace(/^\s*'(.+)'\.?\s*$/, '$1')
-    .replace(/\d+(?:,\d+)+/g, (digits) =>
-      /^[1-9]\d{0,2}(?:,\d{3})+$/.test(digits) ? digits.replace(/,/g, '') : digits,
-    )
-    .replace(/(^|[\s(=<>+-])\.(?=\d)/g, '$10.')
-    .replace(
-      HYPHEN_IN_WORD,
-      (hyphen: string, before: string | undefined, at: number, all: string) => {
-        if (before) return `${before} `;
-        // A hyphen that follows no letter is a minus sign.
-        return isWord(all.charAt(at - 1)) ? ' ' : hyphen;
-      },
-    )
-    .replace(APOSTROPHE_IN_WORD, '$1')
-    .replace(EXCLAMATION, '$1 ');
+  return (
+    text
+      .replace(/^\s*'(.+)'\.?\s*$/, '$1')
+      .replace(/\d+(?:,\d+)+/g, (digits) =>
+        /^[1-9]\d{0,2}(?:,\d{3})+$/.test(digits) ? digits.replace(/,/g, '') : digits,
+      )
+      .replace(/(^|[\s(=<>+-])\.(?=\d)/g, '$10.')
+      .replace(
+        HYPHEN_IN_WORD,
+        (hyphen: string, before: string | undefined, at: number, all: string) => {
+          if (before) return `${before} `;
+          // A hyphen that follows no letter is a minus sign.
+          return isWord(all.charAt(at - 1)) ? ' ' : hyphen;
+        },
+      )
+      .replace(APOSTROPHE_IN_WORD, `$1${APOSTROPHE_LETTER}`)
+      // A lone quote after a number means inches or seconds.
+      .replace(/^([^"]*\d)"(?=[^"]*$)/, "$1''")
+      .replace(EXCLAMATION, '$1 ')
+  );
 }
 
 export function isWord(token: string): boolean {
@@ -72,7 +78,9 @@ export function spelling(text: string): string {
 /** Two texts with the same key read as the same answer. */
 export function answerKey(text: string, strictSpelling = false): string {
   const lowerCase = spelling(text).toLowerCase();
-  return strictSpelling ? lowerCase : stripLatinAccents(lowerCase);
+  return strictSpelling
+    ? lowerCase
+    : stripLatinAccents(lowerCase).replaceAll(APOSTROPHE_LETTER, '');
 }
 
 /** Capitals carry meaning in symbols (Co and CO, Aa and aa) but not in words (Luzon and luzon). */

@@ -93,6 +93,7 @@ it.each(
     cos x - sin x | cos x sin x
     5! | 5
     50% | 50
+    5" | 5
     f'(x) | f(x)
     Na+ | Na-
     1 1/2 | 11/2
@@ -157,6 +158,7 @@ it('counts accents and slips, but not case, under strict spelling', () => {
 it.each([
   ['CO', 'Co', 'wrong'],
   ['Aa', 'aa', 'wrong'],
+  ['it’s', 'its', 'wrong'],
   ['AaBb', 'AABB', 'wrong'],
   ['punô', 'puno', 'wrong'],
   ['prednisone', 'prednisolone', 'wrong'],
