@@ -1,6 +1,7 @@
 import { API_ERRORS, ApiError, type ApiErrorCode } from '@flashcard-quiz/core/api/api-error';
 import type { InputOf, OutputOf, Route } from '@flashcard-quiz/core/api/route';
 import { ROUTES, type RouteName, type Routes } from '@flashcard-quiz/core/api/route-table';
+import { USER_HEADER } from '@flashcard-quiz/core/api/routes/auth';
 import { SECOND } from '@flashcard-quiz/core/time';
 import { gzipSync, strToU8 } from 'fflate';
 import * as z from 'zod';
@@ -11,6 +12,8 @@ export interface ApiOptions {
   baseUrl?: string;
   /** Absent on the website, where the session travels in a cookie. */
   token?: string;
+  /** Who the cookie must belong to. Another tab may have signed someone else in. */
+  userId?: string;
 }
 
 interface CallOptions {
@@ -35,8 +38,10 @@ export function parseApiError(body: unknown): ApiError {
     : new ApiError('unreachable');
 }
 
-export function createApi({ fetch, baseUrl = '', token }: ApiOptions) {
-  const authorization: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+export function createApi({ fetch, baseUrl = '', token, userId }: ApiOptions) {
+  const authorization: Record<string, string> = {};
+  if (token) authorization.authorization = `Bearer ${token}`;
+  else if (userId) authorization[USER_HEADER] = userId;
 
   /** Resolves when a successful reply begins, which is what streams need. */
   async function open<Name extends RouteName>(

@@ -12,6 +12,13 @@ export const API_ERRORS = {
   server_error: [500, 'Something went wrong on the server. Try again in a moment.'],
 
   // Accounts
+  username_taken: [409, 'That username is taken. Try another.'],
+  wrong_password: [401, 'That username and password do not match.'],
+  wrong_recovery_code: [401, 'That username and recovery code do not match.'],
+  sign_up_closed: [403, 'New accounts here are made with Google.'],
+  google_refused: [401, "Google's answer could not be confirmed. Try again."],
+  google_unreachable: [503, "The server couldn't reach Google. Try again in a moment."],
+  code_expired: [404, 'That code is wrong or has expired.'],
 
   // Files
 

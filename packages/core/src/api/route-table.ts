@@ -1,8 +1,10 @@
+import { authRoutes } from './routes/auth';
 import { healthRoutes } from './routes/health';
 
 /** Every route of the API. The server must handle each, and the client can call no other. */
 export const ROUTES = {
   ...healthRoutes,
+  ...authRoutes,
 };
 
 export type Routes = typeof ROUTES;

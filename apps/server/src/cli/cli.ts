@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+import { exitWithFailure } from './failure';
+
+const program = new Command('flashcard-quiz').description(
+  'Flashcards, quizzes and AI decks that work offline',
+);
+
+program
+  .command('serve')
+  .description('serve the website and the API; settings come from the environment')
+  .action(async () => {
+    // Loaded here, so that the other commands start quickly.
+    const { serve } = await import('./serve');
+    await serve();
+  });
+
+await program.parseAsync().catch(exitWithFailure);

@@ -1,0 +1,7 @@
+import type { Migration } from 'kysely';
+import * as accounts from './migrations/accounts';
+
+/** Applied in the order of their names. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accounts,
+};

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { newPassword, newUsername, typedCredential } from '../../account/credentials';
+import { storableText } from '../../text/storable';
+import type { RouteTable } from '../route';
+
+/** With a cookie, names the user that the tab believes is signed in. */
+export const USER_HEADER = 'x-user';
+
+export const user = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  /** Null for an account made with Google. */
+  username: z.string().nullable(),
+});
+export type User = z.output<typeof user>;
+
+const signInOptions = z.object({
+  /** Unset, the server names the device after its browser. */
+  deviceName: storableText(60).optional(),
+  timeZone: z.string().max(60).optional(),
+  /** The session goes into an HttpOnly cookie, and the reply has no token. */
+  useCookie: z.boolean().optional(),
+  sharedComputer: z.boolean().optional(),
+});
+export type SignInOptions = z.output<typeof signInOptions>;
+
+const signedIn = z.object({
+  token: z.string().optional(),
+  user,
+  /** Given once, when it is made. */
+  recoveryCode: z.string().optional(),
+});
+export type SignedIn = z.output<typeof signedIn>;
+
+export const authRoutes = {
+  register: {
+    method: 'POST',
+    path: '/auth/register',
+    access: 'public',
+    input: signInOptions.extend({ username: newUsername, password: newPassword }),
+    output: signedIn,
+  },
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    access: 'public',
+    input: signInOptions.extend({ username: typedCredential, password: typedCredential }),
+    output: signedIn,
+  },
+  logout: {
+    method: 'POST',
+    path: '/auth/logout',
+    access: 'user',
+    input: z.object({}),
+    output: z.object({}),
+  },
+} as const satisfies RouteTable;
