@@ -1,3 +1,6 @@
+import { findLlamaServer, installLlamaServer } from './test-model/llama-server';
 import { findTestModel, makeTestModel } from './test-model/test-model';
 
-console.log(findTestModel() ?? makeTestModel());
+const modelPath = findTestModel() ?? makeTestModel();
+if (!findLlamaServer()) installLlamaServer();
+console.log(modelPath);

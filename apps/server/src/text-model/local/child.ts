@@ -11,9 +11,7 @@ const causeOf = (error: unknown) => (error instanceof Error ? error.message : St
 
 async function load(settings: LocalSettings) {
   try {
-    const path = await fetchModelFile(settings, (bytes, totalBytes) =>
-      report({ type: 'downloading', bytes, totalBytes }),
-    );
+    const path = await fetchModelFile(settings, report);
     report({ type: 'loading' });
     inference = await loadInference(path, settings.threads, report).catch((error: unknown) => {
       throw new Error(`${path} could not be loaded (${causeOf(error)})`);

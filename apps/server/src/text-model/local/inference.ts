@@ -9,14 +9,13 @@ import {
 import type { Prompt } from '../engine';
 import { THINKING_OFF, toChatHistory } from './chat-format';
 import { jsonGrammars } from './json-grammar';
-import type { FromChild } from './messages';
+import type { FromChild, Report } from './messages';
 
 const CONTEXT_TOKENS = 8192;
 /** llama.cpp cannot be stopped within a batch, so a prompt is read in small ones. */
 const BATCH_TOKENS = 128;
 const WARM_UP_TEXT = 'Cells turn food into the energy that the body needs. '.repeat(20);
 
-type Report = (message: FromChild) => void;
 export type Inference = Awaited<ReturnType<typeof loadInference>>;
 
 export async function loadInference(modelPath: string, threads: number, report: Report) {

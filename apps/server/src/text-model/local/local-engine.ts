@@ -22,7 +22,7 @@ export class LocalEngine implements Engine {
   private current: ModelStatus = { state: 'loading' };
   private failures = 0;
   private loggedCause?: string;
-  private loggedTenth?: number;
+  private loggedTenth = -1;
   private retry?: NodeJS.Timeout;
   private isClosed = false;
 
@@ -96,7 +96,7 @@ export class LocalEngine implements Engine {
     this.setStatus({ state: 'loading', downloaded });
 
     const tenth = Math.floor(downloaded * 10);
-    if (tenth === this.loggedTenth) return;
+    if (tenth <= this.loggedTenth) return;
     this.loggedTenth = tenth;
     this.failures = 0;
     const size = `${(totalBytes / 1e9).toFixed(2)} GB`;

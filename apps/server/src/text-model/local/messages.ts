@@ -20,3 +20,5 @@ export type FromChild =
   | { type: 'text'; piece: string }
   | { type: 'done'; cutOff: boolean }
   | { type: 'refused'; cause: string };
+
+export type Report = (message: FromChild) => void;
