@@ -1,0 +1,17 @@
+import { API_ERRORS, type ApiErrorCode } from '@flashcard-quiz/core/api/api-error';
+
+const apiErrors = Object.fromEntries(
+  Object.entries(API_ERRORS).map(([code, [, message]]) => [code, message]),
+) as Record<ApiErrorCode, string>;
+
+export const errors = {
+  ...apiErrors,
+  unexpected: 'Something went wrong, and that was not saved. Try again.',
+};
+
+/** Keyed by the messages of the schemas in core. */
+export const fieldErrors = {
+  required: 'Fill this in.',
+  tooLong: 'Too long: {{length}} of {{limit}} characters.',
+  badCharacter: 'This has a character that cannot be saved.',
+};

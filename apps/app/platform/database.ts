@@ -1,0 +1,12 @@
+import type { SqliteConnection } from '@flashcard-quiz/client/store/sqlite-dialect';
+import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+
+export async function openDatabase(name: string): Promise<SqliteConnection> {
+  const db = await openDatabaseAsync(name, { useNewConnection: true });
+  // The web build has no write-ahead log and ignores this.
+  await db.execAsync('pragma journal_mode = wal');
+  return {
+    all: (sql, parameters) => db.getAllAsync(sql, parameters as SQLiteBindValue[]),
+    close: () => db.closeAsync(),
+  };
+}

@@ -1,0 +1,3 @@
+export const serverUrl: string = '';
+
+export const serverFetch: typeof fetch = (input, init) => fetch(input, init);

@@ -1,0 +1,2 @@
+export { Fragment as ToastRoot } from 'react';
+export { toast, Toaster } from 'sonner';
