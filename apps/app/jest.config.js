@@ -1,0 +1,25 @@
+// Packages that are published as ES modules or untranspiled source.
+const TRANSFORMED = [
+  '\\.pnpm',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'standard-navigation',
+  'sonner-native',
+  'uuid',
+  'pure-rand',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/testing/native-mocks.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  testMatch: ['<rootDir>/{features,data,ui,platform,testing}/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')}))`],
+});
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 180_000 };
