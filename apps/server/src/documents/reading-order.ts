@@ -17,32 +17,40 @@ const SIMILAR_GAP = 0.8;
 export function inReadingOrder<T extends Box>(boxes: T[], depth = 0): T[] {
   if (boxes.length < 2 || depth > MOST_NESTED_CUTS) return boxes;
 
-  const rows = gapsBetween(boxes, 'top', 'bottom');
-  const columns = gapsBetween(boxes, 'left', 'right');
-  const { sorted, widest } = columns.widest > rows.widest ? columns : rows;
-  if (widest <= 0) return boxes;
-
-  const partOf = new Map<T, number>();
-  let lastPart = 0;
-  for (const { box, gapBefore } of sorted) {
-    if (gapBefore >= widest * SIMILAR_GAP) lastPart++;
-    partOf.set(box, lastPart);
-  }
-  const parts = Array.from({ length: lastPart + 1 }, (): T[] => []);
-  for (const box of boxes) parts[partOf.get(box) ?? 0]?.push(box);
-  return parts.flatMap((part) => inReadingOrder(part, depth + 1));
+  const rows = cut(boxes, 'top', 'bottom');
+  const columns = cut(boxes, 'left', 'right');
+  const readsAsColumns =
+    columns.widestGap > rows.widestGap && (boxes.length === 2 || startLevel(columns.parts));
+  const { parts } = readsAsColumns ? columns : rows;
+  return parts.length === 1 ? boxes : parts.flatMap((part) => inReadingOrder(part, depth + 1));
 }
 
-function gapsBetween<T extends Box>(boxes: T[], start: 'top' | 'left', end: 'bottom' | 'right') {
+function cut<T extends Box>(boxes: T[], start: 'top' | 'left', end: 'bottom' | 'right') {
   let reached = -Infinity;
-  let widest = 0;
-  const sorted = boxes
+  let widestGap = 0;
+  const gaps = boxes
     .toSorted((a, b) => a[start] - b[start])
     .map((box, index) => {
       const gapBefore = index === 0 ? 0 : box[start] - reached;
       reached = Math.max(reached, box[end]);
-      widest = Math.max(widest, gapBefore);
+      widestGap = Math.max(widestGap, gapBefore);
       return { box, gapBefore };
     });
-  return { sorted, widest };
+
+  const partOf = new Map<T, number>();
+  let lastPart = 0;
+  for (const { box, gapBefore } of gaps) {
+    if (gapBefore > widestGap * SIMILAR_GAP) lastPart++;
+    partOf.set(box, lastPart);
+  }
+  const parts = Array.from({ length: lastPart + 1 }, (): T[] => []);
+  for (const box of boxes) parts[partOf.get(box) ?? 0]?.push(box);
+  return { parts, widestGap };
+}
+
+/** Columns start at about one height. Scattered boxes do not, and are read from the top. */
+function startLevel(columns: Box[][]): boolean {
+  const heads = columns.map((column) => column.reduce((a, b) => (b.top < a.top ? b : a)));
+  const lowestTop = heads.reduce((top, head) => Math.max(top, head.top), -Infinity);
+  return heads.every((head) => lowestTop < (head.top + head.bottom) / 2);
 }
