@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { extractCommand } from './extract';
 import { exitWithFailure } from './failure';
 
 const program = new Command('flashcard-quiz').description(
@@ -13,5 +14,7 @@ program
     const { serve } = await import('./serve');
     await serve();
   });
+
+program.addCommand(extractCommand);
 
 await program.parseAsync().catch(exitWithFailure);
