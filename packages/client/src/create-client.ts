@@ -5,6 +5,7 @@ import type { Device } from './device';
 import { createDrafts } from './drafts/drafts';
 import type { SqliteConnection } from './store/sqlite-dialect';
 import { Store } from './store/store';
+import { createSync } from './sync/create-sync';
 
 export interface ClientOptions extends ApiOptions {
   db: SqliteConnection;
@@ -19,12 +20,14 @@ export async function createClient(options: ClientOptions) {
   const { db, clock, userId = null, newId = () => uuid() } = options;
   const store = await Store.open(db, clock, userId !== null);
   const device: Device = { store, api: createApi(options), clock, newId, userId };
+  const sync = await createSync(device);
 
   return {
     ...device,
+    sync,
     drafts: createDrafts(device),
 
-    close: () => store.close(),
+    close: () => sync.stop().then(() => store.close()),
   };
 }
 

@@ -47,6 +47,10 @@ const MIGRATIONS: string[][] = [
       id text primary key, stamps text not null,
       deckId text not null, role text not null, text text not null, createdAt integer not null)`,
     `create index tutorMessageByDeck on tutorMessage (deckId, createdAt)`,
+    `create table tombstone (
+      id text primary key, stamps text not null,
+      kind text not null, editedAt integer not null, removedAt integer not null,
+      withDeck integer not null)`,
 
     `create table deckCount (
       deckId text primary key,
@@ -62,6 +66,10 @@ const MIGRATIONS: string[][] = [
     `create table outbox (
       number integer primary key autoincrement,
       tableName text not null, rowId text not null, change text not null)`,
+    `create index outboxByRow on outbox (rowId)`,
+    `create table refusal (
+      id integer primary key autoincrement,
+      reason text not null, tableName text not null, text text not null, at integer not null)`,
     `create table local (key text primary key, value text not null)`,
   ],
 ];

@@ -1,3 +1,4 @@
+import type { RefusalReason } from '@flashcard-quiz/core/api/routes/sync';
 import type { FieldsOf, TableName } from '@flashcard-quiz/core/records/tables';
 import type { Generated, Kysely } from 'kysely';
 
@@ -22,9 +23,18 @@ export interface DeviceSchema {
   /** A view: the reviews that were not undone. */
   standingReview: Columns<'review'>;
   tutorMessage: Columns<'tutorMessage'>;
+  tombstone: Columns<'tombstone'>;
   /** Counts of live cards, kept by triggers so that no list of decks reads the cards. */
   deckCount: { deckId: string; cards: number; easy: number; hard: number };
   outbox: { number: Generated<number>; tableName: TableName; rowId: string; change: string };
+  /** Changes that the server did not take, kept until the student dismisses them. */
+  refusal: {
+    id: Generated<number>;
+    reason: RefusalReason;
+    tableName: TableName;
+    text: string;
+    at: number;
+  };
   /** JSON values that never leave this device. */
   local: { key: string; value: string };
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '@flashcard-quiz/core/time';
 import { Kysely } from 'kysely';
-import { readLocal } from './local-values';
+import { readLocal, writeLocal } from './local-values';
 import { migrate } from './migrations';
 import type { DeviceDatabase, DeviceSchema, DeviceTable } from './schema';
 import { sqliteDialect, type SqliteConnection } from './sqlite-dialect';
@@ -34,7 +34,7 @@ export class Store {
 
   async learnServerTime(writer: Writer, serverTime: number): Promise<void> {
     this.serverOffset = serverTime - this.clock();
-    await writer.setLocal(SERVER_OFFSET, this.serverOffset);
+    await writeLocal(writer.db, SERVER_OFFSET, this.serverOffset);
   }
 
   /**

@@ -34,6 +34,11 @@ export class Writer {
     this.touch('local');
   }
 
+  /** Applies and queues changes that were stamped elsewhere. */
+  async merge(changes: Change[]): Promise<void> {
+    await this.mergeInto(await this.rowsOf(changes), changes);
+  }
+
   /** Stores rows as they are, without queueing them. */
   async save(table: TableName, rows: Row[]): Promise<void> {
     await saveRows(this.db, table, rows);
@@ -46,10 +51,14 @@ export class Writer {
     this.touched.add(table);
   }
 
+  private rowsOf(changes: Change[]): Promise<RowSet> {
+    return RowSet.load(changes, (table, ids) => readRows(this.db, table, ids));
+  }
+
   private async edit(table: TableName, op: Change['op'], records: { id: string }[]) {
     const stamps = { '*': this.now };
     const drafts = records.map(({ id, ...fields }): Change => ({ table, op, id, fields, stamps }));
-    const rows = await RowSet.load(drafts, (name, ids) => readRows(this.db, name, ids));
+    const rows = await this.rowsOf(drafts);
 
     // All stamps are chosen before any change is applied, so a large batch does not run ahead of the clock.
     const changes = drafts
@@ -61,7 +70,10 @@ export class Writer {
           stamps: { '*': Math.max(this.now, winningStamp(rows, draft)) },
         }),
       );
+    await this.mergeInto(rows, changes);
+  }
 
+  private async mergeInto(rows: RowSet, changes: Change[]): Promise<void> {
     for (const change of changes) {
       if (applyChange(rows, change) !== 'merged')
         throw new MissingRowError(`${table} ${change.id}`);
@@ -70,7 +82,8 @@ export class Writer {
     await this.queue(changes);
   }
 
-  private async queue(changes: Change[]): Promise<void> {
+  /** Queues changes that the rows already show. */
+  async queue(changes: Change[]): Promise<void> {
     if (!this.queuesChanges || changes.length === 0) return;
     await sql`
       insert into outbox (tableName, rowId, change)

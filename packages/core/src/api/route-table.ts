@@ -1,9 +1,11 @@
 import { authRoutes } from './routes/auth';
 import { healthRoutes } from './routes/health';
+import { syncRoutes } from './routes/sync';
 
 /** Every route of the API. The server must handle each, and the client can call no other. */
 export const ROUTES = {
   ...healthRoutes,
+  ...syncRoutes,
   ...authRoutes,
 };
 

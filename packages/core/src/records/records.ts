@@ -69,6 +69,17 @@ export const tutorMessageSchema = z.object({
   createdAt: instantSchema,
 });
 
+/** What is left of a purged row, under the same id. Its stamps tell late work from a stale copy. */
+export const tombstoneSchema = z.object({
+  kind: z.enum(['folder', 'deck', 'card']),
+  /** The stamp of the latest text that the purge erased. */
+  editedAt: instantSchema,
+  /** The stamp of the deletion. */
+  removedAt: instantSchema,
+  /** The card itself was never deleted: it went with its deck. */
+  withDeck: z.boolean(),
+});
+
 export type Folder = { id: string } & z.infer<typeof folderSchema>;
 export type Deck = { id: string } & z.infer<typeof deckSchema>;
 export type Card = { id: string } & z.infer<typeof cardSchema>;

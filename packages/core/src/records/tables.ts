@@ -6,6 +6,7 @@ import {
   reviewSchema,
   studyDaySchema,
   studySessionSchema,
+  tombstoneSchema,
   tutorMessageSchema,
 } from './records';
 
@@ -51,6 +52,7 @@ export const TABLES = {
   studySession: table(studySessionSchema, { editable: ['plan', 'endedAt'] }),
   review: table(reviewSchema, { editable: [] }),
   tutorMessage: table(tutorMessageSchema, { editable: [], serverWritten: true }),
+  tombstone: table(tombstoneSchema, { editable: [] }),
 };
 
 type Tables = typeof TABLES;

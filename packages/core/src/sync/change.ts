@@ -18,7 +18,7 @@ function changeSchemas(table: TableName) {
     Object.fromEntries(Object.entries(schema.shape).filter(([field]) => keep(field)));
   const stamps = z
     .strictObject(Object.fromEntries(editable.map((field) => [field, instantSchema.optional()])))
-    .extend({ '*': instantSchema });
+    .extend({ '*': instantSchema, restored: instantSchema.optional() });
   const withFields = (op: Change['op'], fields: z.ZodType) =>
     z.object({ table: z.literal(table), op: z.literal(op), id: idSchema, fields, stamps });
 

@@ -29,6 +29,7 @@ export function applyChange(rows: RowSet, change: Change): MergeResult {
     rows.set(table, { id, fields, stamps: change.stamps });
   }
   for (const write of fieldWrites(rows, change)) applyWrite(rows, write);
+  noteRestoring(rows, change);
   return 'merged';
 }
 
@@ -45,7 +46,7 @@ export function winningStamp(rows: RowSet, change: Change): number {
 /** The change's own fields, and what they imply: work revives, and deleting unshares. */
 function fieldWrites(rows: RowSet, change: Change): FieldWrite[] {
   const { table, id, fields, stamps } = change;
-  const { editable, revivedBy = [] } = rulesOf(table);
+  const { editable } = rulesOf(table);
   const writes: FieldWrite[] = [];
   for (const field of editable) {
     const value = fields[field];
@@ -53,10 +54,7 @@ function fieldWrites(rows: RowSet, change: Change): FieldWrite[] {
       writes.push({ table, id, field, value, stamp: stampOf(stamps, field) });
   }
 
-  const workStamp = latestStamp(
-    stamps,
-    revivedBy.filter((field) => field in fields),
-  );
+  const workStamp = textStamp(table, change);
   if (workStamp !== undefined) {
     const revival = { field: 'deletedAt', value: null, stamp: workStamp };
     if (!('deletedAt' in fields)) writes.push({ table, id, ...revival });
@@ -84,17 +82,29 @@ function applyWrite(rows: RowSet, { table, id, field, value, stamp }: FieldWrite
   });
 }
 
+/** Restoring a deck asks for all its cards back, even after a purge. Reviving it by an edit does not. */
+function noteRestoring(rows: RowSet, { table, op, id, fields, stamps }: Change): void {
+  const row = rows.get(table, id);
+  const restores = op === 'update' && fields.deletedAt === null;
+  const restored = restores ? stampOf(stamps, 'deletedAt') : stamps.restored;
+  if (row && restored !== undefined && restored > (row.stamps.restored ?? 0)) {
+    rows.set(table, { ...row, stamps: { ...row.stamps, restored } });
+  }
+}
+
 /** Any fixed order would converge. In this one "not deleted" and "private" win. */
 function winsTie(incoming: Value, current: Value): boolean {
   if (current === null) return false;
   return incoming === null || String(incoming) < String(current);
 }
 
-function latestStamp(stamps: Stamps, fields: string[]): number | undefined {
-  return fields.length > 0 ? Math.max(...fields.map((field) => stampOf(stamps, field))) : undefined;
+/** When text was last written, if the row or change holds any. */
+export function textStamp(table: Change['table'], { fields, stamps }: Row): number | undefined {
+  const text = (rulesOf(table).revivedBy ?? []).filter((field) => field in fields);
+  return text.length > 0 ? Math.max(...text.map((field) => stampOf(stamps, field))) : undefined;
 }
 
-function deckOfCard(rows: RowSet, change: Change): string | undefined {
+export function deckOfCard(rows: RowSet, change: Change): string | undefined {
   if (change.table !== 'card') return undefined;
   const { deckId } = (rows.get('card', change.id) ?? change).fields;
   return typeof deckId === 'string' ? deckId : undefined;

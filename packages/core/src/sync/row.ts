@@ -1,7 +1,10 @@
 export type Value = string | number | boolean | null;
 export type Fields = Record<string, Value>;
 
-/** When each field was last written. `*` stands for every field that is not listed. */
+/**
+ * When each field was last written. `*` stands for every field that is not listed, and `restored`
+ * is when the student last took the row out of the Trash.
+ */
 export type Stamps = { '*': number } & Record<string, number>;
 
 export interface Row {
@@ -12,4 +15,12 @@ export interface Row {
 
 export function stampOf(stamps: Stamps, field: string): number {
   return stamps[field] ?? stamps['*'];
+}
+
+export function idsOf(rows: readonly { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
+}
+
+export function byId<T extends { id: string }>(rows: readonly T[]): Map<string, T> {
+  return new Map(rows.map((row) => [row.id, row]));
 }
