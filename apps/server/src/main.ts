@@ -9,6 +9,8 @@ import { connect, openDatabase } from './db/database';
 import { authHandlers } from './features/accounts/auth-routes';
 import { createSessions } from './features/accounts/sessions';
 import { healthHandlers } from './features/health/routes';
+import { startNewEpoch } from './features/sync/cursor';
+import { syncHandlers } from './features/sync/routes';
 import { createApiRouter } from './http/api-router';
 import { createApp } from './http/app';
 import type { Handlers } from './http/handlers';
@@ -47,6 +49,7 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
     const connection = parts.connection ?? (await connect(config, log));
     const db = await openDatabase(connection);
     closers.push(() => db.destroy());
+    if (connection.stoppedUncleanly) await startNewEpoch(db);
 
     const model = parts.model ?? createTextModel({ ...config.textModel, log });
     closers.push(() => model.close());
@@ -57,6 +60,7 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
 
     const handlers: Handlers<Routes> = {
       ...healthHandlers(services),
+      ...syncHandlers(services),
       ...authHandlers(services, sessions),
     };
 

@@ -17,4 +17,12 @@ program
 
 program.addCommand(extractCommand);
 
+program
+  .command('new-epoch')
+  .description('make every device send all that it holds again, as after a restore')
+  .action(async () => {
+    const { newEpoch } = await import('./new-epoch');
+    await newEpoch();
+  });
+
 await program.parseAsync().catch(exitWithFailure);

@@ -1,7 +1,9 @@
 import type { Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
+import * as sync from './migrations/sync';
 
 /** Applied in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
+  '002-sync': sync,
 };

@@ -1,8 +1,9 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../features/accounts/tables';
+import type { SyncTables } from '../features/sync/tables';
 
 /** Instants are bigint milliseconds. A user's rows have a `userId` that cascades on delete. */
-export type Tables = AccountTables;
+export type Tables = AccountTables & SyncTables;
 
 /** The database, or a transaction in it. */
 export type Db = Kysely<Tables>;

@@ -49,7 +49,7 @@ const MIGRATIONS: string[][] = [
     `create index tutorMessageByDeck on tutorMessage (deckId, createdAt)`,
     `create table tombstone (
       id text primary key, stamps text not null,
-      kind text not null, editedAt integer not null, removedAt integer not null,
+      kind text not null, deckId text, editedAt integer not null, removedAt integer not null,
       withDeck integer not null)`,
 
     `create table deckCount (

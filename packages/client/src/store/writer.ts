@@ -76,7 +76,7 @@ export class Writer {
   private async mergeInto(rows: RowSet, changes: Change[]): Promise<void> {
     for (const change of changes) {
       if (applyChange(rows, change) !== 'merged')
-        throw new MissingRowError(`${table} ${change.id}`);
+        throw new MissingRowError(`${change.table} ${change.id}`);
     }
     for (const [name, changed] of rows.changed()) await this.save(name, changed);
     await this.queue(changes);

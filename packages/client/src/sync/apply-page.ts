@@ -1,4 +1,5 @@
 import type { SyncReply } from '@flashcard-quiz/core/api/routes/sync';
+import { rulesOf, TABLE_NAMES, type TableName } from '@flashcard-quiz/core/records/tables';
 import { applyChange } from '@flashcard-quiz/core/sync/merge';
 import { idsOf } from '@flashcard-quiz/core/sync/row';
 import { RowSet } from '@flashcard-quiz/core/sync/row-set';
@@ -13,11 +14,12 @@ import { waitingChangesTo } from './outbox';
 export async function applyPage(writer: Writer, page: SyncReply['rows'], newId: () => string) {
   if (!page) return;
   const blocks = page.map((block) => ({ table: block.table, rows: unpackRows(block) }));
-  const pulled = (name?: string) =>
-    blocks.filter(({ table }) => !name || table === name).flatMap(({ rows }) => rows);
+  const pulled = (name: TableName) => blocks.find(({ table }) => table === name)?.rows ?? [];
+  const editable = TABLE_NAMES.filter((table) => rulesOf(table).editable.length > 0);
   for (const { table, rows } of blocks) await writer.save(table, rows);
 
-  const waiting = await waitingChangesTo(writer.db, idsOf(pulled()), idsOf(pulled('deck')));
+  const ids = idsOf(editable.flatMap(pulled));
+  const waiting = await waitingChangesTo(writer.db, ids, idsOf(pulled('deck')));
   const rows = await RowSet.load(waiting, (table, ids) => readRows(writer.db, table, ids));
   for (const change of waiting) applyChange(rows, change);
   for (const [table, changed] of rows.changed()) await writer.save(table, changed);

@@ -72,6 +72,8 @@ export const tutorMessageSchema = z.object({
 /** What is left of a purged row, under the same id. Its stamps tell late work from a stale copy. */
 export const tombstoneSchema = z.object({
   kind: z.enum(['folder', 'deck', 'card']),
+  /** A card's deck. */
+  deckId: idSchema.nullable(),
   /** The stamp of the latest text that the purge erased. */
   editedAt: instantSchema,
   /** The stamp of the deletion. */

@@ -4,12 +4,14 @@ import type { Row } from './row';
 
 export type FetchRows = (table: TableName, ids: string[]) => Promise<Row[]>;
 
+type Target = Pick<Change, 'table' | 'id'> & Partial<Pick<Change, 'fields'>>;
+
 /** The rows that a batch of changes can touch, merged in memory and then saved table by table. */
 export class RowSet {
   private readonly rows = new Map<string, Row>();
   private readonly changedRows = new Map<TableName, Map<string, Row>>();
 
-  static async load(changes: readonly Change[], fetchRows: FetchRows): Promise<RowSet> {
+  static async load(changes: readonly Target[], fetchRows: FetchRows): Promise<RowSet> {
     const set = new RowSet();
     const deckIds: string[] = [];
     // Children first, because a card tells which deck its edit may revive.
@@ -21,7 +23,7 @@ export class RowSet {
       for (const row of found) set.rows.set(table + row.id, row);
       if (table !== 'card') continue;
       for (const { fields } of [...found, ...own]) {
-        if (typeof fields.deckId === 'string') deckIds.push(fields.deckId);
+        if (typeof fields?.deckId === 'string') deckIds.push(fields.deckId);
       }
     }
     return set;

@@ -23,27 +23,31 @@ export function tombstoneOf(kind: PurgedKind, row: Row, deck?: Row): Tombstone {
   const deleted = deck && row.fields.deletedAt === null ? deck : row;
   const removedAt = stampOf(deleted.stamps, 'deletedAt');
   const editedAt = textStamp(kind, row) ?? 0;
+  const deckId = kind === 'card' ? String(row.fields.deckId) : null;
   return {
     id: row.id,
-    fields: { kind, editedAt, removedAt, withDeck: deleted !== row },
+    fields: { kind, deckId, editedAt, removedAt, withDeck: deleted !== row },
     stamps: { '*': removedAt },
   };
 }
 
 /** For a card that reached the server only after its deck was purged. */
 export function unseenCardTombstone(id: string, deckTombstone: Tombstone): Tombstone {
-  const { fields, stamps } = deckTombstone;
-  return { id, fields: { ...fields, kind: 'card', editedAt: 0, withDeck: true }, stamps };
+  const { id: deckId, fields, stamps } = deckTombstone;
+  return { id, fields: { ...fields, kind: 'card', deckId, editedAt: 0, withDeck: true }, stamps };
 }
 
 /** Whether the row holds text, or a wish to restore it, that the purge knew nothing of. */
 export function outlives(row: Row, { fields: purge }: Tombstone, deck?: Row): boolean {
   if (row.fields.deletedAt !== null) return false;
-  // An edit revives the deck, so a deck in the Trash was put there after the edit.
-  if (deck && deck.fields.deletedAt !== null) return false;
+  const editedAt = textStamp(purge.kind, row) ?? 0;
   const restoredAt = Math.max(
     row.stamps.restored ?? 0,
     (purge.withDeck ? deck?.stamps.restored : undefined) ?? 0,
   );
-  return (textStamp(purge.kind, row) ?? 0) > purge.editedAt || restoredAt > purge.removedAt;
+  const deckDeletedSince =
+    deck !== undefined &&
+    deck.fields.deletedAt !== null &&
+    stampOf(deck.stamps, 'deletedAt') > Math.max(editedAt, restoredAt, purge.removedAt);
+  return !deckDeletedSince && (editedAt > purge.editedAt || restoredAt > purge.removedAt);
 }
