@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import { createApi, type ApiOptions } from './api/api-client';
 import type { Device } from './device';
 import { createDrafts } from './drafts/drafts';
+import { createLibrary } from './library/library';
 import type { SqliteConnection } from './store/sqlite-dialect';
 import { Store } from './store/store';
 import { createSync } from './sync/create-sync';
@@ -26,6 +27,7 @@ export async function createClient(options: ClientOptions) {
     ...device,
     sync,
     drafts: createDrafts(device),
+    library: createLibrary(device),
 
     close: () => sync.stop().then(() => store.close()),
   };

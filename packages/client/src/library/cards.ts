@@ -79,13 +79,24 @@ async function moveCard(writer: Writer, id: string, toIndex: number): Promise<vo
   if (!card) throw new MissingRowError(`card ${id}`);
 
   const others = liveCards(writer.db, card.deckId).where('id', '<>', id);
-  const { count } = await others.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
+  const { count } = await others
+    .select(sql<number>`count(*)`.as('count'))
+    .executeTakeFirstOrThrow();
   const index = Math.min(Math.max(toIndex, 0), count);
   const ordered = others.select(['id', 'position']).orderBy('position').orderBy('id');
-  const [before] = index > 0 ? await ordered.offset(index - 1).limit(1).execute() : [];
+  const [before] =
+    index > 0
+      ? await ordered
+          .offset(index - 1)
+          .limit(1)
+          .execute()
+      : [];
 
   for (let shifted = 0; ; shifted = shifted * 2 + 1) {
-    const following = await ordered.offset(index).limit(shifted + 1).execute();
+    const following = await ordered
+      .offset(index)
+      .limit(shifted + 1)
+      .execute();
     const after = following[shifted];
     const ids = [id, ...following.slice(0, shifted).map((next) => next.id)];
     const positions = positionsBetween(before?.position, after?.position, ids.length);

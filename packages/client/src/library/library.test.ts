@@ -61,17 +61,21 @@ describe('reordering', () => {
   test('any moves give the order of a plain list, even from tied positions', async () => {
     const place = fc.nat(5);
     const ties = fc.array(fc.nat(2), { minLength: 6, maxLength: 6 });
-    const property = fc.asyncProperty(ties, fc.array(fc.tuple(place, place)), async (tied, moves) => {
-      const { library, store, deckId, ids } = await openDeck(numbered(6));
-      const edits = ids.map((id, index) => ({ id, position: tied[index] }));
-      await store.write((writer) => writer.update('card', edits));
-      const expected = await library.cardIds(deckId);
-      for (const [from, to] of moves) {
-        await library.moveCard(expected[from], to);
-        expected.splice(to, 0, ...expected.splice(from, 1));
-      }
-      expect(await library.cardIds(deckId)).toEqual(expected);
-    });
+    const property = fc.asyncProperty(
+      ties,
+      fc.array(fc.tuple(place, place)),
+      async (tied, moves) => {
+        const { library, store, deckId, ids } = await openDeck(numbered(6));
+        const edits = ids.map((id, index) => ({ id, position: tied[index] }));
+        await store.write((writer) => writer.update('card', edits));
+        const expected = await library.cardIds(deckId);
+        for (const [from, to] of moves) {
+          await library.moveCard(expected[from], to);
+          expected.splice(to, 0, ...expected.splice(from, 1));
+        }
+        expect(await library.cardIds(deckId)).toEqual(expected);
+      },
+    );
     await fc.assert(property, { numRuns: 30 });
   });
 
@@ -117,7 +121,10 @@ describe('deleting', () => {
     await library.remove('card', [ids[0]]);
     await library.remove('deck', [deckId]);
     now += 6.5 * DAY;
-    expect(await library.trash(9)).toMatchObject({ decks: [{ cards: 2, daysLeft: 24 }], cards: [] });
+    expect(await library.trash(9)).toMatchObject({
+      decks: [{ cards: 2, daysLeft: 24 }],
+      cards: [],
+    });
     await library.restore('deck', [deckId]);
     expect(await fronts()).toEqual(['Q1', 'Q2']);
     expect((await library.trash(9)).cards).toMatchObject([{ front: 'Q0', deckTitle: 'Islands' }]);

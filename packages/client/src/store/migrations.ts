@@ -25,7 +25,7 @@ const MIGRATIONS: string[][] = [
       deckId text not null, front text not null, back text not null, position real not null,
       sourcePage integer, sourceQuote text, createdAt integer not null, deletedAt integer,
       search text not null, rating text not null default 'none', ratedAt integer)`,
-    `create index cardByDeck on card (deckId, position, id)`,
+    `create index cardByDeck on card (deckId, deletedAt, position, id)`,
     `create index cardInTrash on card (deletedAt) where deletedAt is not null`,
     `create table studyDay (id text primary key, stamps text not null, date text not null)`,
     `create table studySession (
