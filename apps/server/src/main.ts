@@ -6,8 +6,7 @@ import { pino } from 'pino';
 import type { Config } from './config';
 import type { Connection } from './db/connection';
 import { connect, openDatabase } from './db/database';
-import { authHandlers } from './features/accounts/auth-routes';
-import { createSessions } from './features/accounts/sessions';
+import { createAccounts } from './features/accounts/accounts';
 import { healthHandlers } from './features/health/routes';
 import { startNewEpoch } from './features/sync/cursor';
 import { syncHandlers } from './features/sync/routes';
@@ -30,6 +29,7 @@ export interface ServerParts {
   model?: TextModel;
   connection?: Connection;
   websiteFolder?: string;
+  googleKeysUrl?: string;
   /** Off, jobs wait for `services.jobs.runWaiting()`. */
   automaticJobs?: boolean;
 }
@@ -56,19 +56,21 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
 
     const jobs = new Jobs(connection, log, automaticJobs);
     const services: Services = { config, db, jobs, model, clock, log };
-    const sessions = await createSessions(services, secret);
+    const accounts = await createAccounts(services, secret, parts.googleKeysUrl);
 
     const handlers: Handlers<Routes> = {
       ...healthHandlers(services),
       ...syncHandlers(services),
-      ...authHandlers(services, sessions),
+      ...accounts.handlers,
     };
 
     await jobs.start();
     closers.push(() => jobs.stop());
+    await accounts.resumeDeletions();
 
-    const api = createApiRouter(handlers, sessions.authenticate);
-    const http = await listen(createApp(services, api, [createWebsite(websiteFolder)]), config);
+    const api = createApiRouter(handlers, accounts.authenticate);
+    const pages = [accounts.pages, createWebsite(websiteFolder)];
+    const http = await listen(createApp(services, api, pages), config);
     closers.push(http.close);
     return { url: http.url, services, close };
   } catch (error) {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { fold } from '../text/fold';
+import { toStorable } from '../text/storable';
 
 export const USERNAME_LENGTH = { min: 3, max: 40 };
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
@@ -22,4 +23,4 @@ export const newPassword = z
 export const typedCredential = z.string().min(1, 'required').max(PASSWORD_LENGTH.max, 'tooLong');
 
 /** `Niño`, `nino` and `NINO ` are one username. */
-export const usernameKey = (username: string) => fold(username.trim());
+export const usernameKey = (username: string) => fold(toStorable(username).trim());

@@ -18,6 +18,7 @@ export const API_ERRORS = {
   sign_up_closed: [403, 'New accounts here are made with Google.'],
   google_refused: [401, "Google's answer could not be confirmed. Try again."],
   google_unreachable: [503, "The server couldn't reach Google. Try again in a moment."],
+  shared_computer: [403, "That can't be done from a shared computer. Use your own device."],
   code_expired: [404, 'That code is wrong or has expired.'],
 
   // Files

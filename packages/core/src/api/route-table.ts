@@ -1,4 +1,5 @@
-import { authRoutes } from './routes/auth';
+import { accountRoutes } from './routes/account';
+import { authRoutes, signInCodeRoutes } from './routes/auth';
 import { healthRoutes } from './routes/health';
 import { syncRoutes } from './routes/sync';
 
@@ -7,6 +8,8 @@ export const ROUTES = {
   ...healthRoutes,
   ...syncRoutes,
   ...authRoutes,
+  ...signInCodeRoutes,
+  ...accountRoutes,
 };
 
 export type Routes = typeof ROUTES;

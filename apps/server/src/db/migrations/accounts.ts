@@ -30,7 +30,7 @@ export async function up(db: Kysely<unknown>) {
     .addColumn('code', 'text', (column) => column.primaryKey())
     .addColumn('secretHash', 'text', (column) => column.notNull())
     .addColumn('deviceName', 'text', (column) => column.notNull())
-    .addColumn('address', 'text', (column) => column.notNull())
+    .addColumn('addressHash', 'text', (column) => column.notNull())
     .addColumn('sharedComputer', 'boolean', (column) => column.notNull())
     .addColumn('expiresAt', 'bigint', (column) => column.notNull())
     .addColumn('userId', 'uuid', (column) => column.references('users.id').onDelete('cascade'))
@@ -39,7 +39,7 @@ export async function up(db: Kysely<unknown>) {
   await db.schema
     .createTable('rateLimits')
     .addColumn('key', 'text', (column) => column.primaryKey())
-    .addColumn('tries', 'integer', (column) => column.notNull())
-    .addColumn('expiresAt', 'bigint', (column) => column.notNull())
+    .addColumn('points', 'integer', (column) => column.notNull())
+    .addColumn('expire', 'bigint')
     .execute();
 }

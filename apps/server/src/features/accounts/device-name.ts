@@ -1,3 +1,5 @@
+import type { Request } from 'express';
+
 // In each list the first match wins, since most browsers also claim to be the ones below them.
 const BROWSERS: [RegExp, string][] = [
   [/Edg(e|A|iOS)?\//, 'Edge'],
@@ -19,9 +21,10 @@ const SYSTEMS: [RegExp, string][] = [
 ];
 
 /** Such as "Chrome · Windows", which reads the same in any language. */
-export function nameDevice(userAgent = ''): string {
+export function nameDevice(request: Request, ownName?: string): string {
+  const userAgent = request.get('user-agent') ?? '';
   const parts = [BROWSERS, SYSTEMS].map(
     (names) => names.find(([pattern]) => pattern.test(userAgent))?.[1],
   );
-  return parts.filter(Boolean).join(' · ') || 'Unknown device';
+  return ownName?.trim() || parts.filter(Boolean).join(' · ') || 'Unknown device';
 }

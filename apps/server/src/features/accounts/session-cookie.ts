@@ -3,6 +3,7 @@ import { DAY } from '@flashcard-quiz/core/time';
 import { parse } from 'cookie';
 import type { Request, Response } from 'express';
 import type { Config } from '../../config';
+import type { Exchange } from '../../http/handlers';
 
 // The longest that browsers allow. The session's row decides when it really ends.
 const MAX_AGE = 400 * DAY;
@@ -21,8 +22,8 @@ export function createSessionCookie({ publicUrl }: Config) {
       response.cookie(name, token, { ...attributes, maxAge: sharedComputer ? undefined : MAX_AGE });
     },
 
-    clear(response: Response) {
-      response.clearCookie(name, attributes);
+    clear({ request, response }: Exchange) {
+      if (request.get('cookie')) response.clearCookie(name, attributes);
     },
 
     /** Browsers name the page's origin on everything but a same-origin GET. */

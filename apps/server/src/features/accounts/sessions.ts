@@ -3,11 +3,13 @@ import {
   USER_HEADER,
   type SignedIn,
   type SignInOptions,
+  type User,
 } from '@flashcard-quiz/core/api/routes/auth';
 import { DAY, HOUR, MINUTE } from '@flashcard-quiz/core/time';
 import type { Request, Response } from 'express';
 import { jwtVerify, SignJWT } from 'jose';
 import { randomUUID, subtle } from 'node:crypto';
+import type { Db } from '../../db/schema';
 import type { Caller, Exchange } from '../../http/handlers';
 import type { Services } from '../../services';
 import { nameDevice } from './device-name';
@@ -35,17 +37,20 @@ export async function createSessions(services: Services, secret: Uint8Array<Arra
   const key = await subtle.importKey('raw', secret, algorithm, false, ['sign', 'verify']);
 
   async function start(
-    { id: userId, displayName, username }: AccountTables['users'],
+    { id: userId, displayName, username }: User,
     { deviceName, useCookie, sharedComputer = false }: SignInOptions,
     { request, response }: Exchange,
   ): Promise<SignedIn> {
+    // Otherwise another website could sign a visitor in to an account of its choosing.
+    if (useCookie) cookie.requireOwnOrigin(request);
+
     const now = clock();
     const session = { id: randomUUID(), userId, sharedComputer, createdAt: now, lastSeenAt: now };
     await db
       .insertInto('signIns')
       .values({
         ...session,
-        deviceName: deviceName?.trim() || nameDevice(request.get('user-agent')),
+        deviceName: nameDevice(request, deviceName),
         expiresAt: expiry(session, now),
       })
       .execute();
@@ -102,6 +107,13 @@ export async function createSessions(services: Services, secret: Uint8Array<Arra
   }
 
   return { start, authenticate, cookie };
+}
+
+/** Also withdraws the codes that the user approved and no device has claimed yet. */
+export async function endSessions(db: Db, userId: string, exceptSessionId?: string) {
+  await db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
+  const sessions = db.deleteFrom('signIns').where('userId', '=', userId);
+  await (exceptSessionId ? sessions.where('id', '!=', exceptSessionId) : sessions).execute();
 }
 
 export type Sessions = Awaited<ReturnType<typeof createSessions>>;

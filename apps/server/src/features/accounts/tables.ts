@@ -26,15 +26,16 @@ export interface AccountTables {
     code: string;
     secretHash: string;
     deviceName: string;
-    address: string;
+    addressHash: string;
     sharedComputer: boolean;
     expiresAt: number;
     /** Who approved it. */
     userId: string | null;
   };
+  /** In the shape that rate-limiter-flexible expects. */
   rateLimits: {
     key: string;
-    tries: number;
-    expiresAt: number;
+    points: number;
+    expire: number | null;
   };
 }

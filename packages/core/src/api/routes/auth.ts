@@ -32,7 +32,16 @@ const signedIn = z.object({
 });
 export type SignedIn = z.output<typeof signedIn>;
 
+const typedCode = z.object({ code: typedCredential });
+
 export const authRoutes = {
+  signInMethods: {
+    method: 'GET',
+    path: '/auth/methods',
+    access: 'public',
+    input: z.object({}),
+    output: z.object({ passwordSignUp: z.boolean(), googleClientId: z.string().optional() }),
+  },
   register: {
     method: 'POST',
     path: '/auth/register',
@@ -47,11 +56,65 @@ export const authRoutes = {
     input: signInOptions.extend({ username: typedCredential, password: typedCredential }),
     output: signedIn,
   },
+  recover: {
+    method: 'POST',
+    path: '/auth/recover',
+    access: 'public',
+    input: signInOptions.extend({
+      username: typedCredential,
+      recoveryCode: typedCredential,
+      password: newPassword,
+    }),
+    output: signedIn,
+  },
+  loginWithGoogle: {
+    method: 'POST',
+    path: '/auth/google',
+    access: 'public',
+    input: signInOptions.extend({ idToken: z.string().max(8000) }),
+    output: signedIn,
+  },
   logout: {
     method: 'POST',
     path: '/auth/logout',
     access: 'user',
     input: z.object({}),
     output: z.object({}),
+  },
+} as const satisfies RouteTable;
+
+/** A device shows a code, a signed-in device approves it, and the first one claims its session. */
+export const signInCodeRoutes = {
+  requestSignInCode: {
+    method: 'POST',
+    path: '/auth/code',
+    access: 'public',
+    input: signInOptions,
+    output: z.object({ code: z.string(), secret: z.string() }),
+  },
+  describeSignInCode: {
+    method: 'POST',
+    path: '/auth/code/describe',
+    access: 'user',
+    input: typedCode,
+    output: z.object({
+      deviceName: z.string(),
+      sharedComputer: z.boolean(),
+      sameNetwork: z.boolean(),
+    }),
+  },
+  approveSignInCode: {
+    method: 'POST',
+    path: '/auth/code/approve',
+    access: 'user',
+    input: typedCode,
+    output: z.object({}),
+  },
+  claimSignInCode: {
+    method: 'POST',
+    path: '/auth/code/claim',
+    access: 'public',
+    input: typedCode.extend({ secret: typedCredential, useCookie: z.boolean().optional() }),
+    output: z.object({ signedIn: signedIn.optional() }),
   },
 } as const satisfies RouteTable;
