@@ -14,6 +14,7 @@ export const LIMITS = {
   tutorMessage: 2000,
   tutorReply: 8000,
   freeUsesPerDay: 3,
+  aiCallsAtOnce: 3,
   quizLength: { min: 5, max: 30 },
   sessionPlan: 200_000,
   trashDays: 30,

@@ -1,9 +1,11 @@
 import type { Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
+import * as plans from './migrations/plans';
 import * as sync from './migrations/sync';
 
 /** Applied in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-sync': sync,
+  '004-plans': plans,
 };

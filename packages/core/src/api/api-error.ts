@@ -25,6 +25,13 @@ export const API_ERRORS = {
 
   // AI and billing
   quota: [402, "You've used today's free AI uses."],
+  too_many_at_once: [429, 'Your earlier AI requests are still running. Wait for one to finish.'],
+  tutor_busy: [503, 'The tutor is busy, try again'],
+  tutor_unavailable: [503, 'The tutor is not available right now. Try again later.'],
+  prepaid_code_needed: [402, 'Enter a prepaid code to subscribe.'],
+  prepaid_code_unknown: [404, 'That code is not right. Check it for typing mistakes.'],
+  prepaid_code_used: [409, 'That code has already been used.'],
+  prepaid_code_expired: [410, 'That code has expired. Ask its seller for a new one.'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ApiErrorCode = keyof typeof API_ERRORS;
