@@ -41,7 +41,8 @@ export async function readDocument(
       if (!pages.some((page) => /\p{L}/u.test(page.text))) throw new DocumentError('file_no_text');
       return { kind, pages };
     },
-    { signal: options.signal },
+    // No timeout is set here; the flag only tells the queue's types that a result always comes.
+    { signal: options.signal, throwOnTimeout: true },
   );
 }
 

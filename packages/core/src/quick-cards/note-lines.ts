@@ -1,7 +1,7 @@
 import type { SourcePage } from '../generation/source-page';
 import { collapseSpaces } from '../text/fold';
 import { toStorable } from '../text/storable';
-import { wordCount } from './phrases';
+import { isTerm, wordCount } from './phrases';
 import { type Pair, splitPair } from './split-pair';
 
 export interface NoteLine {
@@ -59,7 +59,7 @@ function runsOn(above: string, row: string): boolean {
   const { marker, pair, markedAsHeading } = parseLine(row, false);
   if (marker || markedAsHeading) return false;
   if (ENDS_MID_PHRASE.test(above) && !pair) return true;
-  if (pair && wordCount(pair.term) <= 4) return false;
+  if (pair && (wordCount(pair.term) <= 4 || isTerm(pair.term))) return false;
   if (/^[a-z(]/.test(row)) return true;
   const startsStatement = /^(?:The|An?|Ang|Si) |^(?:\S+ ){1,3}(?:is|are|refers|means) /.test(row);
   return (

@@ -171,6 +171,15 @@ test('reads a pasted reviewer with a title, wrapped lines and a repeat', () => {
   ]);
 });
 
+test('a long term after a long line starts a new entry', () => {
+  const text = `Civil disobedience – the refusal to obey a law in order to show that it is unjust
+Civil Rights Act of 1964 – the law that ended segregation in schools and public places`;
+  expect(sidesOf(text).map(([front]) => front)).toEqual([
+    'Civil disobedience',
+    'Civil Rights Act of 1964',
+  ]);
+});
+
 test('spreads a limited count over the whole document', () => {
   const pages = Array.from({ length: 20 }, (_, index) => ({
     number: index + 1,

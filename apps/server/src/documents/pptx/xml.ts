@@ -19,7 +19,7 @@ export function parseXml(source: string): XmlElement {
     if (element) element.text += text;
   };
 
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false });
   parser.on('opentag', (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1);
     const element: XmlElement = { name, attributes: {}, children: [], text: '' };
