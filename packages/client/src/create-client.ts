@@ -6,6 +6,7 @@ import { createDrafts } from './drafts/drafts';
 import { createLibrary } from './library/library';
 import type { SqliteConnection } from './store/sqlite-dialect';
 import { Store } from './store/store';
+import { createStudy } from './study/study';
 import { createSync } from './sync/create-sync';
 
 export interface ClientOptions extends ApiOptions {
@@ -27,6 +28,7 @@ export async function createClient(options: ClientOptions) {
     ...device,
     sync,
     drafts: createDrafts(device),
+    study: createStudy(device),
     library: createLibrary(device),
 
     close: () => sync.stop().then(() => store.close()),

@@ -26,6 +26,7 @@ const MIGRATIONS: string[][] = [
       sourcePage integer, sourceQuote text, createdAt integer not null, deletedAt integer,
       search text not null, rating text not null default 'none', ratedAt integer)`,
     `create index cardByDeck on card (deckId, deletedAt, position, id)`,
+    `create index cardByRating on card (deckId, rating, position, id) where deletedAt is null`,
     `create index cardInTrash on card (deletedAt) where deletedAt is not null`,
     `create table studyDay (id text primary key, stamps text not null, date text not null)`,
     `create table studySession (

@@ -1,7 +1,7 @@
 import { isSameSpelling } from './answer-key';
 import { gradeTypedAnswer, type Grade } from './grade';
 import { findLookAlikes } from './look-alikes';
-import type { Answer, FillQuestion, Question, QuizCard } from './question';
+import { rightAnswer, type Answer, type FillQuestion, type Question, type QuizCard } from './question';
 
 function markChoice(isCorrect: boolean, expected: string): Grade {
   const verdict = isCorrect ? 'correct' : 'wrong';
@@ -30,14 +30,10 @@ function markTyped(question: FillQuestion, typed: string, cards: readonly QuizCa
 /** `cards` is the whole deck, which tells what else is right and what is another card's answer. */
 export function markAnswer(question: Question, answer: Answer, cards: readonly QuizCard[]): Grade {
   switch (question.type) {
-    case 'mc': {
-      const { options, answerIndex } = question;
-      return markChoice(answer === answerIndex, options[answerIndex] ?? '');
-    }
-    case 'tf': {
-      const { statement, correction } = question;
-      return markChoice(answer === (correction === undefined), correction ?? statement);
-    }
+    case 'mc':
+      return markChoice(answer === question.answerIndex, rightAnswer(question));
+    case 'tf':
+      return markChoice(answer === (question.correction === undefined), rightAnswer(question));
     case 'fill':
       return markTyped(question, typeof answer === 'string' ? answer : '', cards);
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import type { RatedCard } from '../study/review-order';
+import type { Rating } from '../study/review-order';
 
 export const QUESTION_TYPES = ['mc', 'tf', 'fill'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
@@ -11,7 +11,7 @@ export interface QuizCard {
   id: string;
   front: string;
   back: string;
-  rating?: RatedCard['rating'];
+  rating?: Rating;
 }
 
 const side = z.string().max(LIMITS.cardSide);
@@ -50,9 +50,24 @@ export const questionSchema = z.discriminatedUnion('type', [
   fillSchema,
 ]);
 
-/** The chosen option's index, the choice of true or false, or the typed text. */
-export const answerSchema = z.union([z.int(), z.boolean(), side]);
-
 export type Question = z.infer<typeof questionSchema>;
 export type FillQuestion = z.infer<typeof fillSchema>;
-export type Answer = z.infer<typeof answerSchema>;
+/** The chosen option's index, the choice of true or false, or the typed text. */
+export type Answer = number | boolean | string;
+
+/** An answer as it is recorded: an option by its text, which outlasts the question. */
+export function answerText(question: Question, answer: Answer): string {
+  return question.type === 'mc' ? (question.options[Number(answer)] ?? '') : String(answer);
+}
+
+/** What the card says, whatever was offered or typed. */
+export function rightAnswer(question: Question): string {
+  switch (question.type) {
+    case 'mc':
+      return answerText(question, question.answerIndex);
+    case 'tf':
+      return question.correction ?? question.statement;
+    case 'fill':
+      return question.answer;
+  }
+}

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { localDate } from './local-date';
-import { countsAsStudied, streakOf } from './streak';
+import { ratingsEarnDay, streakOf } from './streak';
 
 const january = (day: number) => `2027-01-${String(day).padStart(2, '0')}`;
 
@@ -35,9 +35,12 @@ it('counts one day for sessions on either side of midnight in UTC', () => {
   expect(streakOf([january(3), january(4), ...sessions], january(5)).current).toBe(3);
 });
 
-it('counts a session of five different cards or a finished quiz', () => {
-  expect(countsAsStudied({ ratedCardIds: [...'abcde'] })).toBe(true);
-  expect(countsAsStudied({ ratedCardIds: [...'abcdaa'] })).toBe(false);
-  expect(countsAsStudied({ finishedQuiz: true })).toBe(true);
-  expect(countsAsStudied({})).toBe(false);
+it.each([
+  ['four cards', [6, 6, 6, 6], false],
+  ['five cards', [6, 6, 6, 6, 6], true],
+  ['the fifth card after midnight', [5, 5, 5, 6, 6], true],
+  ["one more card in yesterday's run", [5, 5, 5, 5, 5, 6], false],
+  ["five more cards in yesterday's run", [5, 5, 5, 5, 5, 6, 6, 6, 6, 6], true],
+])('%s', (_, days, earns) => {
+  expect(ratingsEarnDay(days.map(january), january(6))).toBe(earns);
 });

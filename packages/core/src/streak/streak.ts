@@ -12,14 +12,13 @@ export interface Streak {
   studiedToday: boolean;
 }
 
-interface SessionWork {
-  /** Without the ratings that were undone. A card rated twice counts once. */
-  ratedCardIds?: Iterable<string>;
-  finishedQuiz?: boolean;
-}
-
-export function countsAsStudied({ ratedCardIds = [], finishedQuiz = false }: SessionWork): boolean {
-  return finishedQuiz || new Set(ratedCardIds).size >= CARDS_FOR_A_STUDIED_DAY;
+/**
+ * Takes the day on which each of a session's cards was rated. A run that reaches five cards after
+ * midnight earns the new day; one that had reached five before needs five more.
+ */
+export function ratingsEarnDay(ratedOn: readonly LocalDate[], today: LocalDate): boolean {
+  const ratedToday = ratedOn.filter((date) => date === today).length;
+  return ratedToday >= CARDS_FOR_A_STUDIED_DAY || ratedOn.length === CARDS_FOR_A_STUDIED_DAY;
 }
 
 /** Derived from the dates alone, so the order in which devices sync cannot change it. */

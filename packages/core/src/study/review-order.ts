@@ -1,29 +1,23 @@
-import { seededRandom, shuffle } from '../random';
+import { seededRandom } from '../random';
 
 const RATINGS_IN_ORDER = ['hard', 'none', 'easy'] as const;
 
-export interface RatedCard {
-  rating: (typeof RATINGS_IN_ORDER)[number];
-  position: number;
-}
-
-interface ReviewOrderOptions {
-  hardOnly?: boolean;
-  /** Shuffles within each group. Without it, cards keep the deck's order. */
-  shuffleSeed?: number;
-}
+export type Rating = (typeof RATINGS_IN_ORDER)[number];
 
 /** Hard cards, then unrated ones, then Easy ones. */
-export function reviewOrder<Card extends RatedCard>(
-  cards: readonly Card[],
-  { hardOnly = false, shuffleSeed }: ReviewOrderOptions = {},
-): Card[] {
-  const random = shuffleSeed === undefined ? undefined : seededRandom(shuffleSeed);
-  const ratings = hardOnly ? ['hard'] : RATINGS_IN_ORDER;
+export function ratingsInOrder(hardOnly: boolean): readonly Rating[] {
+  return hardOnly ? ['hard'] : RATINGS_IN_ORDER;
+}
 
-  return ratings.flatMap((rating) => {
-    const group = cards.filter((card) => card.rating === rating);
-    group.sort((a, b) => a.position - b.position);
-    return random ? shuffle(group, random) : group;
-  });
+export const SHUFFLE_MODULUS = 2 ** 31 - 1;
+const RANDOM_ID_CHARACTERS = 6;
+
+/**
+ * A card's place in a shuffle is the sum of its id's last characters times these weights, modulo
+ * `SHUFFLE_MODULUS`. It depends on no other card, so every device agrees on what comes next
+ * without the order being stored.
+ */
+export function shuffleWeights(seed: number): number[] {
+  const random = seededRandom(seed);
+  return Array.from({ length: RANDOM_ID_CHARACTERS }, () => random(SHUFFLE_MODULUS));
 }
