@@ -57,7 +57,10 @@ function placeInShuffle(seed: number) {
 
 /** The next cards that the session has not rated, in review order. */
 export async function readUpcoming(db: DeviceDatabase, session: Session, plan: FlashcardPlan) {
-  const rated = db.selectFrom('standingReview').select('cardId').where('sessionId', '=', session.id);
+  const rated = db
+    .selectFrom('standingReview')
+    .select('cardId')
+    .where('sessionId', '=', session.id);
   const place = plan.shuffleSeed === null ? sql`position` : placeInShuffle(plan.shuffleSeed);
 
   const upcoming: Flashcard[] = [];

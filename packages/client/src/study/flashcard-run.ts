@@ -44,7 +44,13 @@ export class FlashcardRun extends Run<FlashcardState> {
   private keepsCard = true;
 
   static async open(device: Device, request: FlashcardRequest): Promise<FlashcardRun> {
-    const { deckId, sessionId = '', hardOnly = false, backFirst = false, shuffleSeed = null } = request;
+    const {
+      deckId,
+      sessionId = '',
+      hardOnly = false,
+      backFirst = false,
+      shuffleSeed = null,
+    } = request;
     const wanted: Session = { id: sessionId, deckId, mode: 'flashcard' };
     const savedPlan = await readPlan(device.store.db, wanted, flashcardPlanSchema);
     const session = savedPlan ? wanted : { ...wanted, id: device.newId() };
@@ -61,9 +67,9 @@ export class FlashcardRun extends Run<FlashcardState> {
     const left = state.left - 1;
     const history = [{ card, rating }, ...state.history.slice(0, WINDOW)];
     await this.perform({ upcoming, history, left, [rating]: state[rating] + 1 }, async (writer) => {
-      await saveSession(device, writer, session, { plan: state.plan, isFinished: left === 0 });
+      await saveSession(writer, session, { plan: state.plan, isFinished: left === 0 });
       await addReview(device, writer, session.id, { cardId: card.id, result: rating });
-      return hasRatedEnough(device, writer, session.id);
+      return hasRatedEnough(writer, session.id);
     });
   }
 
@@ -77,7 +83,7 @@ export class FlashcardRun extends Run<FlashcardState> {
     const upcoming = [card, ...state.upcoming];
     const change = { upcoming, history, left: state.left + 1, [rating]: state[rating] - 1 };
     await this.perform(change, async (writer) => {
-      await saveSession(device, writer, session, { plan: state.plan, isFinished: false });
+      await saveSession(writer, session, { plan: state.plan, isFinished: false });
       await undoReviews(device, writer, session.id, card.id);
       return false;
     });
@@ -85,14 +91,14 @@ export class FlashcardRun extends Run<FlashcardState> {
 
   /** Changes how the rest of the run is shown. What is rated stays rated. */
   async setOptions(options: Partial<Pick<FlashcardPlan, 'backFirst' | 'shuffleSeed'>>) {
-    const { device, session } = this;
+    const { session } = this;
     const { isSaved, left, history, plan: before } = this.state();
     const plan = { ...before, ...options };
     if (plan.shuffleSeed !== before.shuffleSeed) this.keepsCard = false;
 
     if (isSaved || history.length > 0) {
       await this.perform({ plan }, async (writer) => {
-        await saveSession(device, writer, session, { plan, isFinished: left === 0 });
+        await saveSession(writer, session, { plan, isFinished: left === 0 });
         return false;
       });
     } else this.show({ plan });

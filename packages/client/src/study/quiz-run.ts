@@ -91,7 +91,12 @@ export class QuizRun extends Run<QuizState> {
     const strictSpelling = await hasStrictSpelling(device.store.db, deckId);
     const { questions } = quizPlanOf(buildQuiz({ ...request, strictSpelling }));
     const session: Session = { id: device.newId(), deckId, mode: 'quiz' };
-    const run = new QuizRun(device, session, { questions, answers: new Map(), feedback: null }, false);
+    const run = new QuizRun(
+      device,
+      session,
+      { questions, answers: new Map(), feedback: null },
+      false,
+    );
     run.cards = cards;
     return run;
   }
@@ -139,7 +144,7 @@ export class QuizRun extends Run<QuizState> {
     const isFinished = !nextQuestion({ questions, answers });
 
     return this.perform({ answers, feedback }, async (writer) => {
-      await saveSession(device, writer, session, { plan: { questions }, isFinished });
+      await saveSession(writer, session, { plan: { questions }, isFinished });
       if (feedback.isClaimed) await undoReviews(device, writer, session.id, cardId);
       await addReview(device, writer, session.id, {
         cardId,
@@ -170,7 +175,14 @@ export class QuizRun extends Run<QuizState> {
     const questions = planned.flatMap((question, seed) => {
       if (isCurrent(question)) return [question];
       const { type, cardId } = question;
-      return buildQuiz({ cards, types: [type], length: 1, seed, strictSpelling, askCardIds: [cardId] });
+      return buildQuiz({
+        cards,
+        types: [type],
+        length: 1,
+        seed,
+        strictSpelling,
+        askCardIds: [cardId],
+      });
     });
     return { ...quizPlanOf(questions), answers };
   }

@@ -62,7 +62,7 @@ export abstract class Run<State extends object> {
 
   /** Resolves when everything so far is written and read back. */
   async settled(): Promise<void> {
-    for (let seen; seen !== this.queue; ) await (seen = this.queue);
+    for (let seen; seen !== this.queue;) await (seen = this.queue);
   }
 
   /** Rejects when the write fails, with the step already taken back. */
@@ -112,10 +112,12 @@ export abstract class Run<State extends object> {
   }
 
   private write(step: Step): Promise<number | null> {
-    return this.device.store.write(async (writer) => {
-      const streak = (await step(writer)) ? await earnToday(this.device, writer) : null;
-      this.isCommitting = true;
-      return streak;
-    }).finally(() => (this.isCommitting = false));
+    return this.device.store
+      .write(async (writer) => {
+        const streak = (await step(writer)) ? await earnToday(this.device, writer) : null;
+        this.isCommitting = true;
+        return streak;
+      })
+      .finally(() => (this.isCommitting = false));
   }
 }

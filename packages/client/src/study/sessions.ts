@@ -11,7 +11,11 @@ export type Session = Pick<StudySession, 'id' | 'deckId' | 'mode'>;
 type NewReview = Pick<Review, 'cardId' | 'result'> &
   Partial<Pick<Review, 'questionType' | 'answer' | 'undoes'>>;
 
-export async function readPlan<Plan>(db: DeviceDatabase, session: Session, schema: z.ZodType<Plan>) {
+export async function readPlan<Plan>(
+  db: DeviceDatabase,
+  session: Session,
+  schema: z.ZodType<Plan>,
+) {
   const row = await db
     .selectFrom('studySession')
     .select('plan')
@@ -27,7 +31,6 @@ export async function readPlan<Plan>(db: DeviceDatabase, session: Session, schem
  * Later only what differs is written.
  */
 export async function saveSession(
-  device: Device,
   writer: Writer,
   session: Session,
   { plan, isFinished }: { plan: object; isFinished: boolean },
@@ -47,7 +50,7 @@ export async function saveSession(
     .execute();
   await endSessions(writer, replaced);
   await writer.create('studySession', [
-    { ...session, ...fields, localDate: localDate(device.clock()), startedAt: writer.now },
+    { ...session, ...fields, localDate: localDate(writer.now), startedAt: writer.now },
   ]);
 }
 
@@ -74,7 +77,12 @@ export async function addReview(
 }
 
 /** Undoes every review of the card in the session: two devices may each have made one. */
-export async function undoReviews(device: Device, writer: Writer, sessionId: string, cardId: string) {
+export async function undoReviews(
+  device: Device,
+  writer: Writer,
+  sessionId: string,
+  cardId: string,
+) {
   const reviews = await writer.db
     .selectFrom('standingReview')
     .select(['id', 'sessionId'])

@@ -9,7 +9,7 @@ import type { Writer } from '../store/writer';
 
 /** Records today as studied and gives the streak, or null when today counted already. */
 export async function earnToday(device: Device, writer: Writer): Promise<number | null> {
-  const today = localDate(device.clock());
+  const today = localDate(writer.now);
   if (await isStudied(writer, today)) return null;
 
   await writer.create('studyDay', [{ id: device.newId(), date: today }]);
@@ -18,7 +18,7 @@ export async function earnToday(device: Device, writer: Writer): Promise<number 
   return streakOf(dates, today).current;
 }
 
-export async function hasRatedEnough(device: Device, writer: Writer, sessionId: string) {
+export async function hasRatedEnough(writer: Writer, sessionId: string) {
   const latest = await writer.db
     .selectFrom('standingReview')
     .select(['cardId', 'at'])
@@ -28,12 +28,10 @@ export async function hasRatedEnough(device: Device, writer: Writer, sessionId: 
     .limit(CARDS_FOR_A_STUDIED_DAY * 4)
     .execute();
 
-  // Reviews carry the server's time, and days follow the device's calendar.
-  const now = device.clock();
-  const ratedOn = new Map(
-    latest.reverse().map(({ cardId, at }) => [cardId, localDate(Math.min(now, at - writer.now + now))]),
-  );
-  return ratingsEarnDay([...ratedOn.values()], localDate(now));
+  // A review can be timed ahead of now, to follow one from a device with a fast clock.
+  const dayOf = (at: number) => localDate(Math.min(at, writer.now));
+  const ratedOn = new Map(latest.reverse().map(({ cardId, at }) => [cardId, dayOf(at)]));
+  return ratingsEarnDay([...ratedOn.values()], localDate(writer.now));
 }
 
 async function isStudied({ db }: Writer, date: string): Promise<boolean> {

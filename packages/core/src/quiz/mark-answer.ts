@@ -1,7 +1,13 @@
 import { isSameSpelling } from './answer-key';
 import { gradeTypedAnswer, type Grade } from './grade';
 import { findLookAlikes } from './look-alikes';
-import { rightAnswer, type Answer, type FillQuestion, type Question, type QuizCard } from './question';
+import {
+  rightAnswer,
+  type Answer,
+  type FillQuestion,
+  type Question,
+  type QuizCard,
+} from './question';
 
 function markChoice(isCorrect: boolean, expected: string): Grade {
   const verdict = isCorrect ? 'correct' : 'wrong';
