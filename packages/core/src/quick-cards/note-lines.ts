@@ -28,7 +28,7 @@ const BOLD_TERM = /^\*\*([^*]{1,80})\*\* (?!is |are |ay |refers |means )(.+)/;
 const ENDS_MID_PHRASE =
   /(?:,| (?:of|the|an?|and|or|in|to|by|for|with|is|are|that|ng|sa|ang|mga|ay|na))$/;
 const SHORTEST_WRAPPED_LINE = 35;
-const FULL_LINE = 60;
+const FULL_LINE = 45;
 
 export function noteLines(page: SourcePage): NoteLine[] {
   const rows = page.text
@@ -42,29 +42,34 @@ export function noteLines(page: SourcePage): NoteLine[] {
 
 /** Text that is copied from a PDF or an e-mail has a line break wherever it was wrapped. */
 function unwrap(rows: string[]): string[] {
-  const paragraphs: string[][] = [];
+  const paragraphs: { rows: string[]; entry: Pair | undefined }[] = [];
   for (const row of rows) {
+    const line = parseLine(row, false);
     const paragraph = paragraphs[paragraphs.length - 1];
-    const above = paragraph?.[paragraph.length - 1]?.trim() ?? '';
-    if (paragraph && runsOn(above, row.trim())) paragraph.push(row.trim());
-    else paragraphs.push([row]);
+    const above = paragraph?.rows[paragraph.rows.length - 1]?.trim() ?? '';
+    if (paragraph && runsOn(above, line, paragraph.entry)) paragraph.rows.push(line.written);
+    else paragraphs.push({ rows: [row], entry: line.pair });
   }
-  return paragraphs.map((paragraph) => paragraph.join(' '));
+  return paragraphs.map((paragraph) => paragraph.rows.map((row) => row.trimEnd()).join(' '));
 }
 
-function runsOn(above: string, row: string): boolean {
-  if (above.length < SHORTEST_WRAPPED_LINE || row === '') return false;
-  if (/[.!?:]["”)]?$|^#/.test(above) || /[\t|]/.test(above + row)) return false;
+/** `entry` is what the paragraph so far began with, if that was a "term – meaning" line. */
+function runsOn(above: string, line: NoteLine, entry: Pair | undefined): boolean {
+  const { text, pair } = line;
+  if (above.length < SHORTEST_WRAPPED_LINE || text === '') return false;
+  if (line.marker || line.markedAsHeading || line.cells) return false;
+  if (/[.!?:]["”)]?$|^#/.test(above) || /[\t|]/.test(above)) return false;
 
-  const { marker, pair, markedAsHeading } = parseLine(row, false);
-  if (marker || markedAsHeading) return false;
-  if (ENDS_MID_PHRASE.test(above) && !pair) return true;
-  if (pair && (wordCount(pair.term) <= 4 || isTerm(pair.term))) return false;
-  if (/^[a-z(]/.test(row)) return true;
-  const startsStatement = /^(?:The|An?|Ang|Si) |^(?:\S+ ){1,3}(?:is|are|refers|means) /.test(row);
-  return (
-    above.length >= FULL_LINE && !startsStatement && (row.includes('.') || row.length >= FULL_LINE)
-  );
+  const isMidSentence = /^[a-z(]/.test(text) || ENDS_MID_PHRASE.test(above);
+  const isFull = above.length >= FULL_LINE;
+  if (pair && (wordCount(pair.term) <= 4 || isTerm(pair.term))) {
+    // Prose has colons and dashes too, and a wrap can leave one near the start of a line.
+    const followsEntry = entry?.separator === pair.separator && isTerm(entry.term);
+    return isMidSentence && isFull && !followsEntry && !/ [-–=] /.test(text);
+  }
+  const startsStatement = /^(?:The|An?|Ang|Si) |^(?:\S+ ){1,3}(?:is|are|refers|means) /.test(text);
+  const looksLikeProse = text.includes('.') || text.length >= FULL_LINE;
+  return isMidSentence || (isFull && looksLikeProse && !startsStatement);
 }
 
 function parseLine(row: string, afterBlank: boolean): NoteLine {

@@ -180,6 +180,12 @@ Civil Rights Act of 1964 – the law that ended segregation in schools and publi
   ]);
 });
 
+test('a colon near the start of a wrapped line makes no entry', () => {
+  const text = `Fluids are known to flow from one place to another along
+pressure gradients: from high pressure to low pressure.`;
+  expect(sidesOf(text)).toEqual([]);
+});
+
 test('spreads a limited count over the whole document', () => {
   const pages = Array.from({ length: 20 }, (_, index) => ({
     number: index + 1,

@@ -78,7 +78,7 @@ function isHeading(
       below.marker === line.marker &&
       isTerm(below.pair.term);
     if (/^(?:step|phase|stage) /i.test(pair.term) && below && !below.pair) return true;
-    const opensProse = line.afterBlank && below && below.text.length > 2 * LONGEST_HEADING;
+    const opensProse = line.afterBlank && below && below.text.length > LONGEST_HEADING;
     return (
       Boolean(!above || opensProse) &&
       !line.marker &&
