@@ -1,5 +1,6 @@
 import { common } from './en/common';
 import { errors, fieldErrors } from './en/errors';
+import { plans } from './en/plans';
 import { shell } from './en/shell';
 import { source } from './en/source';
 
@@ -7,6 +8,7 @@ export const english = {
   common,
   errors,
   fieldErrors,
+  plans,
   shell,
   source,
 };

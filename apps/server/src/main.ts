@@ -7,6 +7,7 @@ import type { Config } from './config';
 import type { Connection } from './db/connection';
 import { connect, openDatabase } from './db/database';
 import { createAccounts } from './features/accounts/accounts';
+import { billingHandlers } from './features/billing/routes';
 import { healthHandlers } from './features/health/routes';
 import { startNewEpoch } from './features/sync/cursor';
 import { syncHandlers } from './features/sync/routes';
@@ -62,6 +63,7 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
       ...healthHandlers(services),
       ...syncHandlers(services),
       ...accounts.handlers,
+      ...billingHandlers(services),
     };
 
     await jobs.start();

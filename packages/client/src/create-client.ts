@@ -1,6 +1,7 @@
 import type { Clock } from '@flashcard-quiz/core/time';
 import { v7 as uuid } from 'uuid';
 import { createApi, type ApiOptions } from './api/api-client';
+import { createPlan } from './billing/plan';
 import type { Device } from './device';
 import { createDrafts } from './drafts/drafts';
 import { createLibrary } from './library/library';
@@ -29,6 +30,7 @@ export async function createClient(options: ClientOptions) {
     sync,
     drafts: createDrafts(device),
     study: createStudy(device),
+    plan: createPlan(device),
     library: createLibrary(device),
 
     close: () => sync.stop().then(() => store.close()),

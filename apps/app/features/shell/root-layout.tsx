@@ -13,6 +13,13 @@ import { Sidebar } from './sidebar';
 
 const SIGN_IN = '/sign-in';
 
+/** The paywall is a sheet, so the screen that opened it stays in view. */
+const screenOptions = ({ route }: { route: { name: string } }) => ({
+  headerShown: false,
+  ...(route.name === 'paywall' &&
+    ({ presentation: 'transparentModal', animation: 'none' } as const)),
+});
+
 export function RootLayout({ status }: { status?: ReactNode }) {
   return (
     <ThemeProvider>
@@ -37,7 +44,7 @@ function Screens() {
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {wide && session && !signingIn && <Sidebar />}
       <View style={{ flex: 1 }}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={screenOptions} />
       </View>
       {!session && !signingIn && <Redirect href={SIGN_IN} />}
     </View>

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { codesCommand } from './codes';
 import { extractCommand } from './extract';
 import { exitWithFailure } from './failure';
 
@@ -16,6 +17,7 @@ program
   });
 
 program.addCommand(extractCommand);
+program.addCommand(codesCommand);
 
 program
   .command('new-epoch')

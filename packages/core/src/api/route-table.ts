@@ -1,5 +1,6 @@
 import { accountRoutes } from './routes/account';
 import { authRoutes, signInCodeRoutes } from './routes/auth';
+import { billingRoutes } from './routes/billing';
 import { healthRoutes } from './routes/health';
 import { syncRoutes } from './routes/sync';
 
@@ -8,6 +9,7 @@ export const ROUTES = {
   ...healthRoutes,
   ...syncRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...signInCodeRoutes,
   ...accountRoutes,
 };

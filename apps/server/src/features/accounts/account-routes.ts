@@ -5,6 +5,7 @@ import type { Request } from 'express';
 import type { Caller, Handlers } from '../../http/handlers';
 import { createRateLimit } from '../../http/rate-limit';
 import type { Services } from '../../services';
+import { readAllowance } from '../quota/allowance';
 import type { Deletion } from './deletion';
 import { readOwnedRows } from './export';
 import { createGuessLimit } from './guess-limit';
@@ -40,7 +41,8 @@ export function accountHandlers(
   return {
     async account(_, { caller }) {
       const { id, displayName, username, timeZone, createdAt } = await readUser(caller);
-      return { id, displayName, username, timeZone, createdAt };
+      const plan = await readAllowance(db, { id, timeZone }, clock());
+      return { id, displayName, username, timeZone, createdAt, ...plan };
     },
 
     updateAccount({ displayName, timeZone }, { caller }) {

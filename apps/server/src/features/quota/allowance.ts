@@ -1,8 +1,8 @@
+import type { UseKind } from '@flashcard-quiz/core/api/routes/billing';
 import { LIMITS } from '@flashcard-quiz/core/limits';
 import type { Db } from '../../db/schema';
 import { subscribedUntil } from '../billing/subscriptions';
 import { quotaDayEnd } from './quota-day';
-import type { UseKind } from './tables';
 
 /** The user's plan and today's free uses. A reserved use counts as spent until its lease lapses. */
 export async function readAllowance(db: Db, user: { id: string; timeZone: string }, now: number) {

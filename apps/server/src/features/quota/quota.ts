@@ -1,10 +1,10 @@
 import { ApiError } from '@flashcard-quiz/core/api/api-error';
+import type { UseKind } from '@flashcard-quiz/core/api/routes/billing';
 import { LIMITS } from '@flashcard-quiz/core/limits';
 import { MINUTE } from '@flashcard-quiz/core/time';
 import type { Db } from '../../db/schema';
 import type { Services } from '../../services';
 import { readAllowance } from './allowance';
-import type { UseKind } from './tables';
 
 export const LEASE = MINUTE;
 const RENEW_EVERY = LEASE / 4;

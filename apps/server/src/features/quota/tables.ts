@@ -1,4 +1,4 @@
-export type UseKind = 'generate' | 'tutor';
+import type { UseKind } from '@flashcard-quiz/core/api/routes/billing';
 
 export interface QuotaTables {
   aiUses: {

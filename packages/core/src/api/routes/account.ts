@@ -5,6 +5,7 @@ import { isTimeZone } from '../../streak/local-date';
 import { requiredText } from '../../text/storable';
 import type { RouteTable } from '../route';
 import { user } from './auth';
+import { plan } from './billing';
 
 export const displayName = requiredText(LIMITS.displayName);
 export const DELETION_WORD = 'DELETE';
@@ -25,6 +26,7 @@ export const accountRoutes = {
     access: 'user',
     input: z.object({}),
     output: user.extend({
+      ...plan.shape,
       timeZone: z.string(),
       createdAt: z.number(),
     }),
