@@ -1,25 +1,13 @@
-import { type ChatMessage, ModelError, type TextModel } from '../text-model/text-model';
-import { cardsSchema } from './prompts';
-import { readCards, type WrittenCard } from './read-reply';
-
-const TOKENS_PER_CARD = 90;
-
-export interface CardRequest {
-  messages: ChatMessage[];
-  count: number;
-  temperature: number;
-}
+import { ModelError, type TextModel } from '../text-model/text-model';
+import type { CardRequest } from './prompts';
+import { readCards, type WrittenSides } from './read-reply';
 
 async function askOnce(model: TextModel, request: CardRequest, signal?: AbortSignal) {
-  const { messages, count, temperature } = request;
   let streamed = '';
   try {
     const reply = await model.complete({
+      ...request,
       purpose: 'generate',
-      messages,
-      temperature,
-      maxTokens: count * TOKENS_PER_CARD,
-      jsonSchema: cardsSchema(count),
       signal,
       onText: (piece) => (streamed += piece),
     });
@@ -36,7 +24,7 @@ export async function askModel(
   model: TextModel,
   request: CardRequest,
   signal?: AbortSignal,
-): Promise<WrittenCard[]> {
+): Promise<WrittenSides[]> {
   try {
     return await askOnce(model, request, signal);
   } catch (error) {

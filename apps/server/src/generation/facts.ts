@@ -1,6 +1,12 @@
 import type { SourcePage } from '@flashcard-quiz/core/generation/source-page';
 import { LIMITS } from '@flashcard-quiz/core/limits';
-import { detectLanguage, type Language } from '@flashcard-quiz/core/text/language';
+import { hasHigherMaths } from '@flashcard-quiz/core/quick-cards/phrases';
+import {
+  detectLanguage,
+  isStopWord,
+  type Language,
+  wordsOf,
+} from '@flashcard-quiz/core/text/language';
 import { type Passage, readPassages } from './passages';
 import { termsOf, wordCount } from './terms';
 
@@ -10,29 +16,28 @@ export interface Fact extends Passage {
   worth: number;
 }
 
-const HOUSEKEEPING_HEADING =
-  /^(table of )?contents$|^(references?|bibliography|works cited|sources|further reading|index|outline|agenda|overview of the course|acknowledge?ments?|credits|announcements?|reminders?|homework|assignments?|exercises?|grading( system)?|course (outline|requirements|policies)|(learning )?(objectives|outcomes|goals)|thank you|questions|talaan ng nilalaman|(mga )?(sanggunian|layunin|paalala)|takdang.aralin)\W*$/i;
-const HOUSEKEEPING =
-  /https?:|www\.|\bdoi\b|\S@\S|©|\.{4}|\bet al\b|\b(copyright|all rights reserved|creative commons|isbn|office hours|due (on|by|date)|deadline|image (source|credit)|these materials)\b/i;
+const SMALL_PRINT =
+  /https?:|www\.|\S@\S|©|(\. ?){4}|\b(copyright|all rights reserved|creative commons|isbn|doi|et al|office hours|deadline|due (on|by|date)|these materials)\b/i;
 const POINTS_AT_THE_DOCUMENT =
   /\b(figure|fig\.|table|slide|chapter|equation|exercise) \(?\d|\b(this|next|previous|last) (slide|chapter|section|lecture|lesson|module|course|week|paper|book)\b|\b(shown|see) (above|below|here)\b/i;
 const INSTRUCTION =
   /^(let|suppose|consider|assume|recall|find|show|prove|calculate|explain|describe|discuss|identify|list|write|read|see|submit|bring|please|try|imagine)\b/i;
 
 const SIGNALS: [RegExp, number][] = [
-  [/^(\S+ ){1,5}(is|are) (a|an|the) |\b(called|known as|defined as|refers to|means)\b/i, 3],
+  [/^(\S+ ){1,5}(is|are) (a|an|the) |\b(called|known as|defined as|refers to|means)\b/i, 2],
   [/^Ang (\S+ ){1,4}ay |\b(tinatawag|tumutukoy|tawag)\b/, 2],
-  [/^(\S+ ){0,5}\S+(:| [-–—=]) \S+ \S/, 2.5],
-  [/\b(1[0-9]|20)\d\d\b|\d ?(%|°|[a-z]{1,4}\b)/, 1],
+  [/^(\S+ ){0,5}\S+(:| [-–—=]) \S/, 2],
+  [/\b(1[0-9]|20)\d\d\b|\d ?(%|°)/, 0.5],
   [/\b(causes?|produces?|prevents?|consists? of|contains?|controls?|measures?|because)\b/i, 1],
   [/\b(it|they|he|she|this|these|those|such|that is|ito|siya|sila|niya|nila|iyon)\b/i, -1.5],
   [/^(it|its|they|their|he|his|she|her|this|that|these|those|here|ito|siya|sila)\b/i, -3],
-  [/^(for (example|instance)|however|but|so|then|thus|also|again|and|halimbawa|ngunit)\b/i, -1.5],
+  [/^(for (example|instance)|however|but|so|thus|also|again|halimbawa|ngunit)\b/i, -1.5],
+  [/^(then|and) /i, -5],
   [/\b(I|[Ww]e|[Yy]ou|[Yy]our|[Oo]ur|ako|ko|mo|kami)\b/, -2],
-  [/^["“]|!$|:$/, -2],
+  [/^["“]|!$/, -2],
 ];
 
-const WORDS = { fewest: 4, comfortable: 22, most: 70 };
+const WORDS = { fewest: 3, comfortable: 22, most: 70 };
 
 /** Formulas and chart labels come out of a PDF as scattered letters, digits and signs. */
 function isMostlyWords(text: string): boolean {
@@ -42,10 +47,10 @@ function isMostlyWords(text: string): boolean {
   return words.length >= 2 && words.length + Math.min(figures.length, 3) >= pieces.length * 0.75;
 }
 
-function statesSomething({ kind, heading, text, quote }: Passage): boolean {
+function statesSomething({ kind, text, quote }: Passage): boolean {
   if (quote.length > LIMITS.sourceQuote || text.length > LIMITS.sourceQuote) return false;
-  if (HOUSEKEEPING_HEADING.test(heading) || HOUSEKEEPING.test(text)) return false;
-  if (kind === 'row') return /[a-z]{3}/i.test(text) && termsOf(text).length >= 2;
+  if (SMALL_PRINT.test(text) || hasHigherMaths(text) || text.endsWith(':')) return false;
+  if (kind === 'cell' || kind === 'pair') return /^\p{L}{2}[\p{L}\d .,'’/%()-]*: /u.test(text);
   if (POINTS_AT_THE_DOCUMENT.test(text) || INSTRUCTION.test(text) || /\?\W?$/.test(text)) {
     return false;
   }
@@ -61,10 +66,15 @@ function centrality(text: string, mentions: Map<string, number>): number {
   return recurring.length / Math.max(1, terms.length);
 }
 
-function worthOf({ kind, text }: Passage, mentions: Map<string, number>): number {
+function worthOf({ text }: Passage, mentions: Map<string, number>): number {
   const signals = SIGNALS.reduce((sum, [sign, worth]) => sum + (sign.test(text) ? worth : 0), 0);
   const wordiness = Math.max(0, wordCount(text) - WORDS.comfortable) / 6;
-  return signals + (kind === 'row' ? 2 : 0) + 2 * centrality(text, mentions) - wordiness;
+  return signals + 2 * centrality(text, mentions) - wordiness;
+}
+
+/** One function word proves nothing: "ng" is also a nanogram, and "Na" is sodium. */
+function languageOf(text: string): Language | null {
+  return wordsOf(text).filter(isStopWord).length >= 2 ? detectLanguage(text) : null;
 }
 
 /** What a card could be written about, in the document's order, each statement once. */
@@ -81,7 +91,7 @@ export function findFacts(pages: SourcePage[]): Fact[] {
   const mainLanguage = detectLanguage(pages.map((page) => page.text).join('\n')) ?? 'en';
   return passages.map((passage) => ({
     ...passage,
-    language: detectLanguage(passage.text) ?? mainLanguage,
+    language: languageOf(passage.text) ?? mainLanguage,
     worth: worthOf(passage, mentions),
   }));
 }

@@ -1,14 +1,21 @@
 import type { SourcePage } from '@flashcard-quiz/core/generation/source-page';
+import { HANDOUT_LABEL } from '@flashcard-quiz/core/quick-cards/labels';
+import { type NoteLine, noteLines } from '@flashcard-quiz/core/quick-cards/note-lines';
+import { type Section, toSections } from '@flashcard-quiz/core/quick-cards/sections';
+import { tableCards } from '@flashcard-quiz/core/quick-cards/table-cards';
 import { splitSentences } from '@flashcard-quiz/core/text/sentences';
-import { hasFunctionWord, wordCount } from './terms';
+import { wordCount } from './terms';
 
-/** A sentence, bullet, short list or table row, with what a reader needs to understand it. */
+/** A sentence, bullet, short list or table cell, with what a reader needs to understand it. */
 export interface Passage {
-  kind: 'sentence' | 'list' | 'row';
+  /** A `pair` is a row of a table whose columns have no names. */
+  kind: 'sentence' | 'list' | 'cell' | 'pair';
   page: number | null;
-  /** Counts pages and headings from the start of the document. */
+  /** Counts pages or, in pasted notes, headings and paragraphs. */
   section: number;
   heading: string;
+  /** The passages before it under the same heading. Null once there are more than a few. */
+  earlier: string[] | null;
   /** What the model reads. */
   text: string;
   /** The document's own words. */
@@ -17,135 +24,112 @@ export interface Passage {
 
 type Wording = Pick<Passage, 'kind' | 'text' | 'quote'>;
 
-const LIST_MARK = /^(?:[•*▪◦·–-]|\(?(?:\d{1,2}|[a-z])[.)])\s+/;
-const LONGEST_HEADING_WORDS = 10;
+const MOST_EARLIER = 3;
 const SHORT_LIST = { mostItems: 6, itemWords: 4 };
-const WRAPPED_LINE_CHARS = 50;
-const COLUMN_NAME =
-  /^(term|word|name|type|item|definition|meaning|description|function|example|location|province|country|year|date|use|salita|kahulugan|uri|halimbawa)s?$/i;
+const TITLE_PAGE_WORDS = 30;
+const MEANING_COLUMN = /^(definition|meaning|description|kahulugan)s?$/i;
+const BACK_MATTER = /^(references|bibliography|works cited|index|(mga )?sanggunian)$/i;
+const PRACTICE = /^(exercises?|(review|study|practice) (questions|problems)|quiz|gawain)\b/i;
 
-const isRow = (line: string) => line.includes('\t');
-const withoutMark = (line: string) => line.replace(LIST_MARK, '');
-const cellsOf = (row: string) => row.split('\t').map((cell) => cell.trim());
-
-/** Notes copied out of a PDF keep its line breaks in the middle of sentences. */
-function linesOf({ number, text }: SourcePage): string[] {
-  const lines: string[] = [];
-  for (const written of text.split(/\r?\n/)) {
-    const line = written.trim().replace(/^([•*-]|\d{1,2}[.)])\t/, '$1 ');
-    const above = lines.at(-1) ?? '';
-    const isWrapped =
-      number === null &&
-      above.length >= WRAPPED_LINE_CHARS &&
-      /[a-z,]$/.test(above.slice(-1)) &&
-      /^[a-z]/.test(line) &&
-      !/^.{1,30}(\t|: | [-–=] )/.test(line) &&
-      !LIST_MARK.test(line);
-    if (isWrapped) lines[lines.length - 1] = `${above} ${line}`;
-    else lines.push(line);
-  }
-  return lines.filter(Boolean);
-}
-
-function isHeading(line: string, opensPage: boolean): boolean {
-  if (isRow(line) || /^[•*▪◦·–-]\s/.test(line) || /[.;,]["”)]?$/.test(line)) return false;
-  if (wordCount(line) > LONGEST_HEADING_WORDS) return false;
-  if (opensPage || line.startsWith('#')) return true;
-  if (LIST_MARK.test(line) || /(: | [-–—=] )\S/.test(line)) return false;
-  const isInTitleCase = !/\b[a-z]{5,}/.test(line);
-  return /^[A-Z\d]/.test(line) && (isInTitleCase || wordCount(line) <= 4);
-}
-
-function tidyHeading(line: string): string {
-  const heading = line.replace(/^#+\s*|^\d+(\.\d+)*\.?\s+|:$/g, '');
-  const isShouted = heading === heading.toUpperCase() && heading.length > 6;
-  return isShouted ? heading.charAt(0) + heading.slice(1).toLowerCase() : heading;
-}
-
-function namesColumns(first: string[], second: string[]): boolean {
-  if (first.some((cell) => wordCount(cell) > 4)) return false;
-  return first.some((cell, column) => {
-    const below = second[column] ?? '';
-    const startsFigures = /^\W?\d/.test(below) && !/\d/.test(cell);
-    return COLUMN_NAME.test(cell) || startsFigures || wordCount(below) > wordCount(cell) + 4;
-  });
-}
-
-/** One fact for each cell after the first, which says what the row is about. */
-function readTable(rows: string[]): Wording[] {
-  const [first = [], second = []] = rows.slice(0, 2).map(cellsOf);
-  const columns = rows.length > 1 && namesColumns(first, second) ? first : [];
-  return rows.slice(columns.length > 0 ? 1 : 0).flatMap((row) => {
-    const [subject, ...cells] = cellsOf(row);
-    return cells.flatMap((cell, index): Wording[] => {
-      if (!subject || !cell) return [];
-      const column = columns[index + 1];
-      const label = column ? `${column} of ${subject}` : subject;
-      return [{ kind: 'row', text: `${label}: ${cell}`, quote: row }];
-    });
-  });
-}
-
-function isShortList(items: string[]): boolean {
-  return (
-    items.length >= 2 &&
-    items.length <= SHORT_LIST.mostItems &&
-    items.every((item) => wordCount(item) <= SHORT_LIST.itemWords && !/[:=]| [-–] /.test(item))
+/** A heading in capitals keeps them only for the abbreviations that its section uses. */
+function tidyHeading(name: string, lines: NoteLine[]): string {
+  const heading = name.replace(/ \(.*\)$/, '');
+  if (heading !== heading.toUpperCase() || heading.length < 5) return heading;
+  const written = new Set(lines.flatMap(({ text }) => text.match(/\p{L}+/gu) ?? []));
+  const quiet = heading.replace(/\p{L}+/gu, (word) =>
+    word.length > 1 && written.has(word) ? word : word.toLowerCase(),
   );
+  return heading.charAt(0) + quiet.slice(1);
 }
 
-function readSentences(line: string): Wording[] {
-  return splitSentences(withoutMark(line)).map((text) => ({ kind: 'sentence', text, quote: text }));
-}
+/** One passage for each cell after the first, which says what the row is about. */
+function readTable(lines: NoteLine[], isPasted: boolean): Wording[] {
+  // The table rules of Quick cards know a header, and a grid of figures, from rows worth learning.
+  const setting = { language: 'en' as const, commonWords: new Set<string>(), isPasted };
+  const learnable = new Set(tableCards(lines, setting).flatMap(({ quote }) => quote.split('\n')));
+  const [first] = lines;
+  const columns = first && !learnable.has(first.written) ? (first.cells ?? []) : [];
 
-function readList(lines: string[], title: string): Wording[] {
-  const items = lines.map(withoutMark);
-  if (!title || !isShortList(items)) return lines.flatMap(readSentences);
-  return [{ kind: 'list', text: `${title}: ${items.join(', ')}`, quote: lines.join('\n') }];
-}
-
-/** Neighbouring table rows, or neighbouring list items, form one block; other lines stand alone. */
-function blocksOf(lines: string[]): string[][] {
-  const blocks: string[][] = [];
-  lines.forEach((line, index) => {
-    const above = lines[index - 1] ?? '';
-    const continues = isRow(line)
-      ? isRow(above)
-      : !isRow(above) && LIST_MARK.test(line) && LIST_MARK.test(above);
-    if (continues) blocks.at(-1)?.push(line);
-    else blocks.push([line]);
-  });
-  return blocks;
-}
-
-export function readPassages(pages: SourcePage[]): Passage[] {
-  const passages: Passage[] = [];
-  let section = 0;
-  let heading = '';
-
-  for (const page of pages) {
-    section += 1;
-    let leadIn = '';
-    blocksOf(linesOf(page)).forEach((block, index) => {
-      const [line = ''] = block;
-      if (block.length === 1 && isHeading(line, index === 0 && hasNoMeaning(line))) {
-        heading = tidyHeading(line);
-        if (page.number === null) section += 1;
-        leadIn = '';
-        return;
-      }
-      const wordings = isRow(line) ? readTable(block) : readList(block, leadIn || heading);
-      for (const wording of wordings) {
-        passages.push({ ...wording, page: page.number, section, heading });
-      }
-      leadIn = line.endsWith(':') ? (wordings.at(-1)?.text.slice(0, -1) ?? '') : '';
+  return lines
+    .filter(({ written }) => learnable.has(written))
+    .flatMap(({ cells = [], written: quote }) => {
+      const key = cells.length > 2 && /^\d{0,3}\.?$/.test(cells[0] ?? '') ? 1 : 0;
+      return cells.flatMap((cell, index): Wording[] => {
+        if (index <= key || !cell) return [];
+        const text = `${cells[key]}: ${cell}`;
+        const column = columns[index];
+        if (column && !MEANING_COLUMN.test(column)) {
+          return [{ kind: 'cell', text: `${column} of ${text}`, quote }];
+        }
+        return [{ kind: column || wordCount(cell) > 4 ? 'sentence' : 'pair', text, quote }];
+      });
     });
-  }
-  return passages;
 }
 
-/** A page can also open with "term – meaning" or with the end of the last page's sentence. */
-function hasNoMeaning(line: string): boolean {
-  const meaning = /(?:: | [-–—=] )(.*)/.exec(line)?.[1] ?? '';
-  return !/^[a-z]/.test(line) && !(/^[a-z]/.test(meaning) && hasFunctionWord(meaning));
+function isShortList(lines: NoteLine[]): boolean {
+  const isShortItem = ({ marker, pair, text }: NoteLine) =>
+    marker !== '' &&
+    !pair &&
+    wordCount(text) <= SHORT_LIST.itemWords &&
+    !/^\w+[^s]s [a-z]+ /.test(text);
+  return lines.length >= 2 && lines.length <= SHORT_LIST.mostItems && lines.every(isShortItem);
+}
+
+function readLine({ text, written, pair }: NoteLine, isPasted: boolean): Wording[] {
+  const isAboutHandout = pair && HANDOUT_LABEL.test(pair.term) && wordCount(pair.meaning) < 6;
+  const isChartLabel = pair?.isTight && !isPasted && !text.includes(' ');
+  if (isAboutHandout || isChartLabel) return [];
+  return splitSentences(text).map((sentence) => ({
+    kind: 'sentence',
+    text: pair && sentence === text ? withPlainSeparator(pair) : sentence,
+    quote: written.includes(sentence) ? sentence : written,
+  }));
+}
+
+function withPlainSeparator({ term, meaning, separator }: NonNullable<NoteLine['pair']>): string {
+  return term + { colon: ': ', dash: ' – ', equals: ' = ' }[separator] + meaning;
+}
+
+function readSection({ name, lines }: Section, isPasted: boolean): Wording[] {
+  if (name && isShortList(lines)) {
+    const items = lines.map(({ text }) => text).join(', ');
+    const quote = lines.map(({ written }) => written).join('\n');
+    return [{ kind: 'list', text: `${name}: ${items}`, quote }];
+  }
+  let tableStart = 0;
+  return lines.flatMap((line, index) => {
+    if (!line.cells) return readLine(line, isPasted);
+    if (!lines[index - 1]?.cells) tableStart = index;
+    return lines[index + 1]?.cells ? [] : readTable(lines.slice(tableStart, index + 1), isPasted);
+  });
+}
+
+function isTitlePage({ number, text }: SourcePage): boolean {
+  return number === 1 && wordCount(text) < TITLE_PAGE_WORDS && !/[•\t]|\.$/.test(text);
+}
+
+/** References run on over pages without repeating their heading. */
+function withoutBackMatter(pages: SourcePage[]): SourcePage[] {
+  const opensBackMatter = ({ text }: SourcePage, index: number) =>
+    index >= pages.length * 0.8 - 1 && text.split('\n').some((line) => BACK_MATTER.test(line));
+  const last = pages.findLastIndex(opensBackMatter);
+  return last < 0 ? pages : pages.slice(0, last + 1);
+}
+
+/** Everything that the document says about its subject, in order. */
+export function readPassages(pages: SourcePage[]): Passage[] {
+  const body = withoutBackMatter(pages).filter((page) => pages.length <= 2 || !isTitlePage(page));
+  return body.flatMap((page, pageIndex) => {
+    const isPasted = page.number === null;
+    return toSections(noteLines(page), isPasted).flatMap((part, partIndex) => {
+      if (PRACTICE.test(part.name)) return [];
+      const heading = tidyHeading(part.parent || part.name, part.lines);
+      const section = isPasted ? partIndex : pageIndex;
+      return readSection(part, isPasted).map((wording, index, all) => {
+        const follows = index <= MOST_EARLIER && !part.parent;
+        const earlier = follows ? all.slice(0, index).map(({ text }) => text) : null;
+        return { ...wording, page: page.number, section, heading, earlier };
+      });
+    });
+  });
 }

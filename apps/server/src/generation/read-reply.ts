@@ -6,11 +6,11 @@ export interface WrittenCard {
   back: string;
 }
 
-const STRING = String.raw`"((?:[^"\\]|\\.)*)"`;
-const WHOLE_CARD = new RegExp(
-  String.raw`\{\s*"(front|back)"\s*:\s*${STRING}\s*,\s*"(?:front|back)"\s*:\s*${STRING}\s*\}`,
-  'gs',
-);
+/** A card that was asked for without a back has none. */
+export type WrittenSides = Pick<WrittenCard, 'front'> & Partial<WrittenCard>;
+
+const SIDE = String.raw`\s*"(front|back|question|answer)"\s*:\s*"((?:[^"\\]|\\.)*)"\s*`;
+const WHOLE_CARD = new RegExp(String.raw`\{${SIDE}(?:,${SIDE})?\}`, 'gs');
 
 // JSON reads the "\f" of "\frac" as a form feed. A real line break or tab may also come before a
 // letter, so after \n, \r and \t only known commands count as LaTeX.
@@ -28,9 +28,10 @@ function readSide(written: string): string {
 }
 
 /** The whole cards of a reply, which may be cut off and so is not parsed as one JSON value. */
-export function readCards(reply: string): WrittenCard[] {
-  return [...reply.matchAll(WHOLE_CARD)].map(([, firstKey, first = '', second = '']) => {
-    const [front, back] = firstKey === 'front' ? [first, second] : [second, first];
-    return { front: readSide(front), back: readSide(back) };
+export function readCards(reply: string): WrittenSides[] {
+  return [...reply.matchAll(WHOLE_CARD)].flatMap(([, firstKey, first, , second]) => {
+    const [front, back] =
+      firstKey === 'front' || firstKey === 'question' ? [first, second] : [second, first];
+    return front === undefined ? [] : { front: readSide(front), back: back && readSide(back) };
   });
 }

@@ -1,0 +1,72 @@
+import { isTerm } from '@flashcard-quiz/core/quick-cards/phrases';
+import { collapseSpaces } from '@flashcard-quiz/core/text/fold';
+import type { Language } from '@flashcard-quiz/core/text/language';
+import { givesAnswerAway } from './check-card';
+import type { Fact } from './facts';
+import type { Gap } from './gap';
+import { headingGaps, labelGaps } from './label-gaps';
+import { sentenceGaps } from './sentence-gaps';
+import { answerTermsOf, shareIn, termsOf, wordCount } from './terms';
+
+const MOST_WORDS = { answer: 10, question: 24, unclearQuestion: 3, heading: 4 };
+
+const ASIDE = /^(note|nb|tip|remember|important|warning|recall|definition|tandaan|paalala): /i;
+const CONNECTIVE =
+  /^((so|then|and|but|thus|hence|therefore|however|also|likewise|similarly|finally|again|later|currently|instead|moreover|furthermore|additionally|in (fact|contrast|addition|general|turn)|for (example|instance)|as a result|on the other hand),? )+/i;
+const INSERTION = /, (however|also (called|known as|referred to)|including|such as)[^,]*,/g;
+const AFTERTHOUGHT =
+  /(;|, (which|whose|while|whereas|so|but|and (the|an?|it|they|then|thus)|such as|e\.g\.|[a-z]{3,}ing (the|an?|it|them|all))| - e\.g\.)\s.*$/;
+const VAGUE =
+  /^(an? |the )?(people|persons?|humans?|individuals?|examples?|results?|ways?|things?|others?|times?|cases?|process|system|value|situation|difference|problem|approach(es)?|role|effects?|reasons?|purposes?|fact|question|term|goal|numbers?|kinds?|types?|forms?|parts?|day|one|two)$/i;
+const POINTS_BACK: Record<Language, RegExp> = {
+  en: /\b(this|these|those|such|the (former|latter|following))\b|^\W*(it|they|he|she|we|you)\b/i,
+  fil: /\b(ito|nito|iyon|noon|siya|sila|ako|ko|niya)\b/i,
+};
+
+/** The main statement, without the asides that would make its question long. */
+function statementOf(text: string): string {
+  return collapseSpaces(text.replace(/ \([^()]*\)|\*+$/g, ''))
+    .replace(ASIDE, '')
+    .replace(CONNECTIVE, '')
+    .replace(INSERTION, '')
+    .replace(AFTERTHOUGHT, '')
+    .replace(/(?<!but) also (?!known|called)/, ' ')
+    .replace(/[.!]$/, '');
+}
+
+function isFair({ before, after, answer }: Gap): boolean {
+  const question = `${before} ${after}`;
+  return (
+    wordCount(answer) <= MOST_WORDS.answer &&
+    wordCount(question) <= MOST_WORDS.question &&
+    !VAGUE.test(answer) &&
+    !/^(its|their|his|her|every) /i.test(answer) &&
+    !givesAnswerAway({ front: question, back: answer })
+  );
+}
+
+/** The heading, if the question would be unclear without it and it does not hint at the answer. */
+export function contextFor({ before, after, answer }: Gap, { heading, kind }: Fact): string {
+  const clues = termsOf(`${before} ${after}`);
+  const subject = termsOf(heading);
+  const isNeeded =
+    clues.length <= MOST_WORDS.unclearQuestion &&
+    kind !== 'list' &&
+    !/^ (is the term|ang|ay) /.test(after);
+  const adds = shareIn(subject, [...clues, ...answerTermsOf(answer)]) === 0;
+  const isName = isTerm(heading) && wordCount(heading) <= MOST_WORDS.heading;
+  return isNeeded && adds && isName ? heading : '';
+}
+
+/** The ways to ask about a fact, best first. */
+export function findGaps(fact: Fact): Gap[] {
+  const statement = statementOf(fact.text);
+  // Only the model can tell how "Mayon" relates to "Albay".
+  if (fact.kind === 'pair' || POINTS_BACK[fact.language].test(statement)) return [];
+
+  const gaps =
+    labelGaps(statement, fact) ??
+    headingGaps(statement, fact) ??
+    sentenceGaps(statement, fact.language);
+  return gaps.filter(isFair).sort((a, b) => b.worth - a.worth);
+}

@@ -1,0 +1,104 @@
+import { isTerm } from '@flashcard-quiz/core/quick-cards/phrases';
+import type { Fact } from './facts';
+import type { Gap } from './gap';
+import { shapeOf } from './phrase-shape';
+import { shareIn, termsOf, wordCount } from './terms';
+
+const LONGEST_TERM_WORDS = 5;
+
+const LABELLED = [/^([^:]{1,90})(:) (.+)$/, /^(.{0,60}?\D)( [-–—=]) (.+)$/];
+const CONDITION = /^(if|when|once) /i;
+/** Names a property of the heading's subject, or a part of a lesson, and is no term itself. */
+const ATTRIBUTE =
+  /\b(causes?|symptoms?|signs?|treatments?|management|functions?|uses|examples?|purpose|location|effects?|types?|kinds?|(dis)?advantages?|features|factors|assumptions?|output|input|tools|dose|prevention|diagnosis|history|introduction|overview|summary|background|conclusions?|results|methods|steps|notes?|includes?|is|are|halimbawa|sanhi|bunga|uri)\b/i;
+
+const gapAtEnd = (before: string, asks: string, answer: string, worth: number): Gap => ({
+  before,
+  asks,
+  after: '',
+  answer,
+  worth,
+});
+
+function gapAtStart(asks: string, after: string, answer: string, worth: number): Gap {
+  return { before: '', asks, after: ` ${after.replace(/^[A-Z](?=[a-z ])/, lower)}`, answer, worth };
+}
+
+const lower = (text: string) => text.toLowerCase();
+
+/** Asks for the name of what `meaning` describes. */
+function namingGaps(name: string, meaning: string, { language }: Fact): Gap[] {
+  if (wordCount(name) > LONGEST_TERM_WORDS || name.length < 2 || wordCount(meaning) < 3) return [];
+  if (!/\p{Ll}/u.test(meaning)) return [];
+  if (language === 'fil') return [gapAtStart('ano', `ang tawag sa ${meaning}`, name, 3)];
+
+  const { letters } = shapeOf(meaning);
+  if (shapeOf(name).letters.endsWith('HH')) return [gapAtStart('who', `is ${meaning}`, name, 3)];
+  if (/^V/.test(letters) && /^\w+[^s]s /.test(meaning))
+    return [gapAtStart('what', meaning, name, 3)];
+  if (/^D?[JN]*N[CMV]/.test(letters)) {
+    return [gapAtStart('which term', `means that ${meaning}`, name, 2.5)];
+  }
+  return [gapAtStart('what', `is the term for ${meaning}`, name, 3)];
+}
+
+/** For "term: meaning" and "attribute: value". Null for any other statement. */
+export function labelGaps(statement: string, fact: Fact): Gap[] | null {
+  const [, label, sign, value] = LABELLED.map((form) => form.exec(statement)).find(Boolean) ?? [];
+  if (!label || !sign || !value) return null;
+  if (CONDITION.test(label)) {
+    const isWhole = sign === ':' && !label.includes(',');
+    return isWhole ? [gapAtEnd(`${label}, `, 'what happens', value, 1)] : [];
+  }
+  if (wordCount(label) > LONGEST_TERM_WORDS + 3 || label.length < 2) return [];
+
+  const forward = (worth: number): Gap => {
+    if (fact.language === 'fil') return gapAtStart('ano', `ang ${label}`, value, worth);
+    if (sign === ' =') return gapAtEnd(`${label} equals `, 'what', value, worth);
+    if (/ (includes?|is|are)$/.test(label)) return gapAtEnd(`${label} `, 'what', value, worth);
+    const verb = fact.kind === 'list' || /^\S+( \S+)?[^su]s$/.test(label) ? 'are' : 'is';
+    return gapAtStart('what', `${verb} ${label}`, value, worth);
+  };
+  if (!isTerm(label.replace(/^in [^,]+, | (includes?|is|are)$/i, ''))) return [];
+  if (/^D[JN]*N[CMV]/.test(shapeOf(label).letters)) return [];
+
+  const isFigure = /^\W?\d| = /.test(value);
+  if (isFigure || fact.kind !== 'sentence') return [forward(3)];
+  if (ATTRIBUTE.test(label) && wordCount(label) <= 2) {
+    return isTerm(fact.heading) && wordCount(fact.heading) <= 3 ? [forward(2)] : [];
+  }
+  if (sign === ' =' && wordCount(label) > 2) return [forward(2)];
+  if (sign === ':' && wordCount(label) > wordCount(value)) return namingGaps(value, label, fact);
+  return [...namingGaps(label, value, fact), forward(value.includes(' + ') ? 3.5 : 2)];
+}
+
+function isFragment(text: string): 'does' | 'done' | 'thing' | null {
+  const { letters } = shapeOf(text);
+  if (/^V/.test(letters) && /^\w+[^s]s /.test(text)) return 'does';
+  if (/^E[pb]/.test(letters)) return 'done';
+  return /^[DJN]*N(o|p|w|E[pb])/.test(letters) && !/^[^w]*[CMV]/.test(letters) ? 'thing' : null;
+}
+
+/**
+ * For a bullet whose subject is the heading, such as "Lowers blood glucose" under "Insulin".
+ * Null for any other statement. Indents are lost, so no earlier bullet may have named a subject.
+ */
+export function headingGaps(statement: string, fact: Fact): Gap[] | null {
+  const { heading, earlier, language } = fact;
+  const fragment = language === 'en' ? isFragment(statement) : null;
+  if (!fragment) return null;
+
+  const namesThing =
+    /^D?[JNH]{0,3}[NHV]$/.test(shapeOf(heading).letters) && !ATTRIBUTE.test(heading);
+  const keepsSubject = (text: string) => {
+    const subject = termsOf(heading);
+    const opensWithIt = shareIn(subject, termsOf(text).slice(0, subject.length)) === 1;
+    return opensWithIt || (!LABELLED.some((form) => form.test(text)) && isFragment(text) !== null);
+  };
+  if (!namesThing || !earlier?.every(keepsSubject)) return [];
+
+  if (fragment === 'does') return [gapAtStart('what', statement, heading, 2.5)];
+  const described = statement.replace(/^[A-Z](?=[a-z ])/, lower);
+  if (fragment === 'done') return [gapAtStart('what', `is ${described}`, heading, 2.5)];
+  return earlier.length === 0 ? [gapAtStart('what', `is ${described}`, heading, 4)] : [];
+}

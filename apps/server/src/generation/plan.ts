@@ -1,0 +1,110 @@
+import type { Fact } from './facts';
+import { findGaps } from './find-gaps';
+import type { Gap } from './gap';
+
+/** One call to the model. With no gap, the model chooses the answer too. */
+export interface Attempt {
+  fact: Fact;
+  gap: Gap | null;
+  worth: number;
+}
+
+/** A part of the document that should get one card. */
+interface Stretch {
+  facts: Fact[];
+  /** Best first. Listed on the first visit, so that the first card need not wait for all. */
+  attempts?: Attempt[];
+  cards: number;
+  misses: number;
+}
+
+/** Bounds the parsing of sentences, whatever the size of the document. */
+const FACTS_PER_STRETCH = 16;
+const TRIES_PER_VISIT = 3;
+/** Anything below this waits until the whole document has given its better cards. */
+const GOOD_WORTH = 1.5;
+const WORTH = { pair: 2, withoutGap: -3, secondGap: -1 };
+
+function cutEvenly<T>(items: T[], parts: number): T[][] {
+  const edge = (part: number) => Math.round((part * items.length) / parts);
+  return Array.from({ length: parts }, (_, part) => items.slice(edge(part), edge(part + 1)));
+}
+
+function sectionsOf(facts: Fact[]): Fact[][] {
+  const sections: Fact[][] = [];
+  facts.forEach((fact, index) => {
+    if (fact.section === facts[index - 1]?.section) sections.at(-1)?.push(fact);
+    else sections.push([fact]);
+  });
+  return sections;
+}
+
+/** Every section gets a stretch and long ones get several; too many sections have to share. */
+function cutIntoStretches(facts: Fact[], count: number): Fact[][] {
+  const sections = sectionsOf(facts);
+  if (sections.length >= count) return cutEvenly(sections, count).map((group) => group.flat());
+
+  const shares = sections.map((section) => ({ section, parts: 1 }));
+  const load = ({ section, parts }: (typeof shares)[number]) => section.length / parts;
+  for (let left = Math.min(count, facts.length) - sections.length; left > 0; left -= 1) {
+    shares.reduce((a, b) => (load(b) > load(a) ? b : a)).parts += 1;
+  }
+  return shares.flatMap(({ section, parts }) => cutEvenly(section, parts));
+}
+
+const bestFirst = (a: { worth: number }, b: { worth: number }) => b.worth - a.worth;
+
+function attemptsAt(fact: Fact): Attempt[] {
+  const withGap = findGaps(fact)
+    .slice(0, 2)
+    .map((gap, index) => ({ fact, gap, worth: fact.worth + gap.worth + index * WORTH.secondGap }));
+  const freeWorth = fact.kind === 'pair' ? WORTH.pair : Math.min(fact.worth, 2) + WORTH.withoutGap;
+  return [...withGap, { fact, gap: null, worth: freeWorth }];
+}
+
+function attemptsIn(stretch: Stretch): Attempt[] {
+  stretch.attempts ??= stretch.facts
+    .toSorted(bestFirst)
+    .slice(0, FACTS_PER_STRETCH)
+    .flatMap(attemptsAt)
+    .sort(bestFirst);
+  return stretch.attempts;
+}
+
+/** Decides what to ask next: it walks the document from start to end, then fills the gaps. */
+export class Plan {
+  private readonly stretches: Stretch[];
+  private current?: Stretch;
+
+  constructor(facts: Fact[], count: number, hasCard: (fact: Fact) => boolean) {
+    this.stretches = cutIntoStretches(facts, count).map((stretch) => ({
+      facts: stretch.filter((fact) => !hasCard(fact)),
+      cards: stretch.filter(hasCard).length,
+      misses: 0,
+    }));
+  }
+
+  next(): Attempt | undefined {
+    const bestWorth = (stretch: Stretch) => attemptsIn(stretch)[0]?.worth ?? -Infinity;
+    const awaitsFirstCard = (stretch: Stretch) =>
+      stretch.cards === 0 && stretch.misses < TRIES_PER_VISIT && bestWorth(stretch) >= GOOD_WORTH;
+    const promise = (stretch: Stretch) => bestWorth(stretch) - stretch.cards;
+
+    this.current =
+      this.stretches.find(awaitsFirstCard) ??
+      this.stretches.toSorted((a, b) => promise(b) - promise(a) || 0)[0];
+    return this.current && attemptsIn(this.current).shift();
+  }
+
+  /** Says how the last attempt went. A fact gives one card at most. */
+  record({ fact }: Attempt, madeCard: boolean) {
+    const stretch = this.current;
+    if (!stretch) return;
+    if (madeCard) {
+      stretch.cards += 1;
+      stretch.attempts = attemptsIn(stretch).filter((attempt) => attempt.fact !== fact);
+    } else {
+      stretch.misses += 1;
+    }
+  }
+}
