@@ -8,6 +8,8 @@ import type { Connection } from './db/connection';
 import { connect, openDatabase } from './db/database';
 import { createAccounts } from './features/accounts/accounts';
 import { billingHandlers } from './features/billing/routes';
+import { fileHandlers } from './features/files/routes';
+import { generateHandlers } from './features/generate/routes';
 import { healthHandlers } from './features/health/routes';
 import { startNewEpoch } from './features/sync/cursor';
 import { syncHandlers } from './features/sync/routes';
@@ -64,6 +66,8 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
       ...syncHandlers(services),
       ...accounts.handlers,
       ...billingHandlers(services),
+      ...fileHandlers(services),
+      ...generateHandlers(services),
     };
 
     await jobs.start();

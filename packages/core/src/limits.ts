@@ -9,6 +9,7 @@ export const LIMITS = {
   aiTopic: { min: 3, max: 200 },
   aiNotes: 20_000,
   aiCards: { min: 5, max: 50, default: 20, fewestUseful: 3 },
+  quickCards: 500,
   uploadBytes: 20 * 1024 * 1024,
   uploadKeptDays: 7,
   tutorMessage: 2000,

@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import * as accounts from './migrations/accounts';
+import * as generation from './migrations/generation';
 import * as plans from './migrations/plans';
 import * as sync from './migrations/sync';
 
@@ -7,5 +8,6 @@ import * as sync from './migrations/sync';
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-sync': sync,
+  '003-generation': generation,
   '004-plans': plans,
 };

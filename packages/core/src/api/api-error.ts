@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits';
+
 /** Each code's HTTP status and its English wording. */
 export const API_ERRORS = {
   // Raised on the device when no answer arrives.
@@ -22,6 +24,30 @@ export const API_ERRORS = {
   code_expired: [404, 'That code is wrong or has expired.'],
 
   // Files
+  file_password: [
+    422,
+    'This file is password-protected. Save a copy without the password and try again.',
+  ],
+  file_old_ppt: [
+    415,
+    'This is an old PowerPoint (.ppt) file. Open it, save as PPTX and try again.',
+  ],
+  file_too_large: [
+    413,
+    `This file is larger than ${LIMITS.uploadBytes / 1024 / 1024} MB. Split or compress it and try again.`,
+  ],
+  file_no_text: [422, "Couldn't read text from this file"],
+  file_unsupported: [415, 'This kind of file is not supported. Choose a PDF or PPTX file.'],
+  file_damaged: [422, 'This file is damaged or incomplete. Download or save it again.'],
+  file_too_complex: [422, 'This file is too long or complex to read. Split it into smaller files.'],
+  file_expired: [404, 'This file is no longer on the server. Upload it again.'],
+  pages_empty: [422, 'Those pages have no text. Choose other pages.'],
+
+  // Generation
+  model_loading: [503, 'The AI is still getting ready. Try again in a few minutes.'],
+  model_unavailable: [503, "The AI isn't available right now. Try again later."],
+  model_busy: [503, 'The AI is busy, try again.'],
+  too_few_cards: [422, "The AI couldn't make enough good cards from this. Give it more to go on."],
 
   // AI and billing
   quota: [402, "You've used today's free AI uses."],

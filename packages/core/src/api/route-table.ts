@@ -1,6 +1,8 @@
 import { accountRoutes } from './routes/account';
 import { authRoutes, signInCodeRoutes } from './routes/auth';
 import { billingRoutes } from './routes/billing';
+import { fileRoutes } from './routes/files';
+import { generateRoutes } from './routes/generate';
 import { healthRoutes } from './routes/health';
 import { syncRoutes } from './routes/sync';
 
@@ -8,6 +10,8 @@ import { syncRoutes } from './routes/sync';
 export const ROUTES = {
   ...healthRoutes,
   ...syncRoutes,
+  ...fileRoutes,
+  ...generateRoutes,
   ...authRoutes,
   ...billingRoutes,
   ...signInCodeRoutes,
