@@ -3,6 +3,7 @@ import { errors, fieldErrors } from './en/errors';
 import { plans } from './en/plans';
 import { shell } from './en/shell';
 import { source } from './en/source';
+import { tutor } from './en/tutor';
 
 export const english = {
   common,
@@ -11,4 +12,5 @@ export const english = {
   plans,
   shell,
   source,
+  tutor,
 };

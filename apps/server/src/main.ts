@@ -13,6 +13,7 @@ import { generateHandlers } from './features/generate/routes';
 import { healthHandlers } from './features/health/routes';
 import { startNewEpoch } from './features/sync/cursor';
 import { syncHandlers } from './features/sync/routes';
+import { tutorHandlers } from './features/tutor/routes';
 import { createApiRouter } from './http/api-router';
 import { createApp } from './http/app';
 import type { Handlers } from './http/handlers';
@@ -68,6 +69,7 @@ export async function startServer(config: Config, parts: ServerParts = {}) {
       ...billingHandlers(services),
       ...fileHandlers(services),
       ...generateHandlers(services),
+      ...tutorHandlers(services),
     };
 
     await jobs.start();

@@ -9,6 +9,7 @@ import type { SqliteConnection } from './store/sqlite-dialect';
 import { Store } from './store/store';
 import { createStudy } from './study/study';
 import { createSync } from './sync/create-sync';
+import { createTutor } from './tutor/tutor';
 
 export interface ClientOptions extends ApiOptions {
   db: SqliteConnection;
@@ -31,6 +32,7 @@ export async function createClient(options: ClientOptions) {
     drafts: createDrafts(device),
     study: createStudy(device),
     plan: createPlan(device),
+    tutor: createTutor(device, sync),
     library: createLibrary(device),
 
     close: () => sync.stop().then(() => store.close()),

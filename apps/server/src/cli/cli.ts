@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { codesCommand } from './codes';
 import { extractCommand } from './extract';
 import { exitWithFailure } from './failure';
+import { reportsCommand } from './reports';
 
 const program = new Command('flashcard-quiz').description(
   'Flashcards, quizzes and AI decks that work offline',
@@ -18,6 +19,7 @@ program
 
 program.addCommand(extractCommand);
 program.addCommand(codesCommand);
+program.addCommand(reportsCommand);
 
 program
   .command('new-epoch')

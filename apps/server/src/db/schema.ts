@@ -4,6 +4,7 @@ import type { BillingTables } from '../features/billing/tables';
 import type { FileTables } from '../features/files/tables';
 import type { GenerationTables } from '../features/generate/tables';
 import type { QuotaTables } from '../features/quota/tables';
+import type { ReportTables } from '../features/reports/tables';
 import type { SyncTables } from '../features/sync/tables';
 
 /** Instants are bigint milliseconds. A user's rows have a `userId` that cascades on delete. */
@@ -11,6 +12,7 @@ export type Tables = AccountTables &
   SyncTables &
   BillingTables &
   QuotaTables &
+  ReportTables &
   FileTables &
   GenerationTables;
 

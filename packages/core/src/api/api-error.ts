@@ -53,6 +53,7 @@ export const API_ERRORS = {
   quota: [402, "You've used today's free AI uses."],
   too_many_at_once: [429, 'Your earlier AI requests are still running. Wait for one to finish.'],
   tutor_busy: [503, 'The tutor is busy, try again'],
+  tutor_cut_off: [0, 'The reply was cut off. Try again: a question is never counted twice.'],
   tutor_unavailable: [503, 'The tutor is not available right now. Try again later.'],
   prepaid_code_needed: [402, 'Enter a prepaid code to subscribe.'],
   prepaid_code_unknown: [404, 'That code is not right. Check it for typing mistakes.'],

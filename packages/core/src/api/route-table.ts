@@ -5,6 +5,7 @@ import { fileRoutes } from './routes/files';
 import { generateRoutes } from './routes/generate';
 import { healthRoutes } from './routes/health';
 import { syncRoutes } from './routes/sync';
+import { tutorRoutes } from './routes/tutor';
 
 /** Every route of the API. The server must handle each, and the client can call no other. */
 export const ROUTES = {
@@ -14,6 +15,7 @@ export const ROUTES = {
   ...generateRoutes,
   ...authRoutes,
   ...billingRoutes,
+  ...tutorRoutes,
   ...signInCodeRoutes,
   ...accountRoutes,
 };
