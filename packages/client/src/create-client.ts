@@ -4,6 +4,7 @@ import { createApi, type ApiOptions } from './api/api-client';
 import { createPlan } from './billing/plan';
 import type { Device } from './device';
 import { createDrafts } from './drafts/drafts';
+import { createGeneration } from './generation/generation';
 import { createLibrary } from './library/library';
 import type { SqliteConnection } from './store/sqlite-dialect';
 import { Store } from './store/store';
@@ -30,6 +31,7 @@ export async function createClient(options: ClientOptions) {
     ...device,
     sync,
     drafts: createDrafts(device),
+    generation: createGeneration(device),
     study: createStudy(device),
     plan: createPlan(device),
     tutor: createTutor(device, sync),

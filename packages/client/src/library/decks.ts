@@ -5,6 +5,7 @@ import { collapseSpaces } from '@flashcard-quiz/core/text/fold';
 import { sql } from 'kysely';
 import type { Device } from '../device';
 import type { DeviceDatabase } from '../store/schema';
+import type { Writer } from '../store/writer';
 import { appendCards } from './cards';
 
 export interface DeckSummary extends Deck {
@@ -50,6 +51,23 @@ export async function readDecks(query: ReturnType<typeof liveDecks>): Promise<De
   });
 }
 
+export async function insertDeck(writer: Writer, id: string, deck: NewDeck) {
+  await writer.create('deck', [
+    {
+      id,
+      title: collapseSpaces(deck.title),
+      topic: collapseSpaces(deck.topic ?? BLANK_DECK.topic),
+      folderId: deck.folderId ?? BLANK_DECK.folderId,
+      visibility: deck.visibility ?? BLANK_DECK.visibility,
+      strictSpelling: deck.strictSpelling ?? BLANK_DECK.strictSpelling,
+      sourceType: deck.sourceType ?? 'manual',
+      starred: false,
+      createdAt: writer.now,
+      deletedAt: null,
+    },
+  ]);
+}
+
 export function createDecks({ store, newId }: Device) {
   const updateAll = (ids: string[], fields: Partial<DeckDetails & Pick<Deck, 'starred'>>) =>
     store.write((writer) =>
@@ -71,20 +89,7 @@ export function createDecks({ store, newId }: Device) {
     createDeck: (deck: NewDeck, cards: DraftCard[] = []) =>
       store.write(async (writer) => {
         const id = deck.id ?? newId();
-        await writer.create('deck', [
-          {
-            id,
-            title: collapseSpaces(deck.title),
-            topic: collapseSpaces(deck.topic ?? BLANK_DECK.topic),
-            folderId: deck.folderId ?? BLANK_DECK.folderId,
-            visibility: deck.visibility ?? BLANK_DECK.visibility,
-            strictSpelling: deck.strictSpelling ?? BLANK_DECK.strictSpelling,
-            sourceType: deck.sourceType ?? 'manual',
-            starred: false,
-            createdAt: writer.now,
-            deletedAt: null,
-          },
-        ]);
+        await insertDeck(writer, id, deck);
         await appendCards(writer, id, cards, newId);
         return id;
       }),

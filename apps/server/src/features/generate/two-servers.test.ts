@@ -15,7 +15,7 @@ afterAll(() => server.close());
 const borrowed = connection && {
   ...connection,
   dialect: Object.assign(Object.create(connection.dialect), {
-    createDriver: () => Object.assign(connection.dialect.createDriver(), { destroy() {} }),
+    createDriver: () => Object.assign(connection.dialect.createDriver(), { async destroy() {} }),
   }),
 };
 

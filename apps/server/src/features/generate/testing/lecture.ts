@@ -1,4 +1,5 @@
 import { buildPdf } from '../../../documents/testing/build-pdf';
+import { noteIn, writeQuestion } from '../../../generation/testing/write-question';
 import type { ModelRequest } from '../../../text-model/text-model';
 
 const CAPITALS = Object.entries({
@@ -36,17 +37,13 @@ export const LECTURE_NOTES = FACTS.join('\n');
 export const lecturePdf = () =>
   buildPdf(Array.from({ length: 12 }, (_, page) => `${FACTS[page * 2]}\n\n${FACTS[page * 2 + 1]}`));
 
-/** Answers as a good model would: about the lecture's fact that it is shown, or else about new ones. */
-export function writeLectureCards({ messages }: ModelRequest): string {
-  const asked = messages.at(-1)!.text;
-  const shown = CAPITALS.filter(([province]) => asked.includes(province));
-  const chosen = /new flashcards/.test(asked)
-    ? CAPITALS.filter((pair) => !shown.includes(pair)).slice(0, 1)
-    : shown;
-  const cards = chosen.map(([province, city]) => ({
-    front: `What is the capital of ${province}?`,
-    back: city,
-  }));
+/** Answers as a good model would: one question on a note, or one more card on a topic. */
+export function writeLectureCards(request: ModelRequest): string {
+  const asked = noteIn(request);
+  if (!asked.startsWith('Topic:')) return writeQuestion(request);
+  const cards = CAPITALS.filter(([province]) => !asked.includes(province))
+    .slice(0, 1)
+    .map(([province, city]) => ({ front: `What is the capital of ${province}?`, back: city }));
   return JSON.stringify({ cards });
 }
 
