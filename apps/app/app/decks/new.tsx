@@ -1,0 +1,1 @@
+export { DeckEditorScreen as default } from '@/features/deck-editor/deck-editor-screen';
