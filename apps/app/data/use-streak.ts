@@ -17,7 +17,7 @@ export function useStreak(): Streak | undefined {
     return () => clearInterval(timer);
   }, [store]);
 
-  const { data: dates } = useLocalQuery(['library', 'studiedDates'], ['studyDay'], ({ library }) =>
+  const { data: dates } = useLocalQuery(['studiedDates'], ['studyDay'], ({ library }) =>
     library.studiedDates(),
   );
   return useMemo(() => dates && streakOf(dates, today), [dates, today]);

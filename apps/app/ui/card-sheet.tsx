@@ -2,9 +2,10 @@ import { cardSidesSchema, type CardSides } from '@flashcard-quiz/core/library/fo
 import { LIMITS } from '@flashcard-quiz/core/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiTrashCanOutline } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { errorMessage } from '@/i18n/error-message';
 import { growsWithText, onEnterKey } from '@/platform/enter-key';
 import { Button } from './button';
@@ -30,6 +31,7 @@ export function CardSheet({ card, onSave, onDelete, onClose, children }: Props) 
   const wide = useIsWide();
   const [opened] = useState({ front: card.front, back: card.back });
   const [leaving, setLeaving] = useState(false);
+  const backRef = useRef<TextInput>(null);
   const form = useForm({ resolver: zodResolver(cardSidesSchema), defaultValues: opened });
   const { errors, isDirty, isSubmitting } = form.formState;
 
@@ -56,7 +58,7 @@ export function CardSheet({ card, onSave, onDelete, onClose, children }: Props) 
       {/* A phone's keyboard has no Shift+Enter, so there Enter breaks the line. */}
       <FormField
         {...field}
-        {...(wide && onEnterKey(() => form.setFocus('back')))}
+        {...(wide && onEnterKey(() => backRef.current?.focus()))}
         name="front"
         label={t('cards.front')}
         autoFocus={wide}
@@ -65,6 +67,7 @@ export function CardSheet({ card, onSave, onDelete, onClose, children }: Props) 
         {...field}
         {...(wide && onEnterKey(() => void save()))}
         name="back"
+        inputRef={backRef}
         label={t('cards.back')}
       />
       {children}

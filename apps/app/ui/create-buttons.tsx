@@ -27,7 +27,9 @@ export function CreateButtons({ online, folderId, compact }: Props) {
           icon={mdiPlus}
           label={t('shell.newDeck')}
           style={style}
-          onPress={() => router.push({ pathname: '/decks/new', params: folderId ? { folderId } : {} })}
+          onPress={() =>
+            router.push({ pathname: '/decks/new', params: folderId ? { folderId } : {} })
+          }
         />
         <Button
           icon={mdiCreationOutline}

@@ -1,6 +1,8 @@
 import { toStorable } from '@flashcard-quiz/core/text/storable';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'value' | 'ref'> {
@@ -8,6 +10,8 @@ interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'value'
   name: FieldPath<Values>;
   /** Counted as it nears. Unlike `maxLength`, it never cuts a paste short. */
   limit?: number;
+  /** For moving the focus within a key press: the form's own `setFocus` waits for a timer. */
+  inputRef?: Ref<TextInput | null>;
 }
 
 const COUNT_FROM = 0.8;
@@ -17,6 +21,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   limit,
+  inputRef,
   hint,
   onChangeText,
   ...props
@@ -26,6 +31,9 @@ export function FormField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current);
+  useImperativeHandle(inputRef, () => input.current);
   const text = String(value ?? '');
   const nearLimit = limit !== undefined && text.length >= limit * COUNT_FROM;
   const counts = { length: text.length, limit };
@@ -33,7 +41,7 @@ export function FormField<Values extends FieldValues>({
 
   return (
     <TextField
-      ref={ref}
+      ref={input}
       value={text}
       onChangeText={(typed) => {
         onChange(toStorable(typed));

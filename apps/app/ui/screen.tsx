@@ -14,6 +14,8 @@ import { CONTENT_WIDTH, space, useColors, useIsWide } from './theme';
 
 interface Props {
   title: string;
+  /** The content shows the title itself, so the bar leaves it out. */
+  titleInContent?: boolean;
   /** Where Back leads when there is no history. Tabs have none. */
   parent?: Href;
   actions?: ReactNode;
@@ -32,7 +34,15 @@ export const pageColumn = {
   paddingHorizontal: space.lg,
 } as const;
 
-export function Screen({ title, parent, actions, footer, scrolls = true, children }: Props) {
+export function Screen({
+  title,
+  titleInContent,
+  parent,
+  actions,
+  footer,
+  scrolls = true,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const wide = useIsWide();
@@ -60,9 +70,11 @@ export function Screen({ title, parent, actions, footer, scrolls = true, childre
             />
           )}
           <Column grow>
-            <Heading level={1} variant={parent ? 'heading' : 'title'} numberOfLines={1}>
-              {title}
-            </Heading>
+            {!titleInContent && (
+              <Heading level={1} variant={parent ? 'heading' : 'title'} numberOfLines={1}>
+                {title}
+              </Heading>
+            )}
           </Column>
           {aboveTabBar && status}
           {actions}

@@ -99,8 +99,10 @@ function DuplicateWarning({ deckId, entry }: Pick<Props, 'deckId' | 'entry'>) {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const { data: twin } = useLocalQuery(['library', 'twin', deckId, front], ['card'], ({ library }) =>
-    front ? library.cardWithFront(deckId, front) : Promise.resolve(null),
+  const { data: twin } = useLocalQuery(
+    ['library', 'twin', deckId, front],
+    ['card'],
+    ({ library }) => (front ? library.cardWithFront(deckId, front) : Promise.resolve(null)),
   );
   if (!twin || front !== typed) return null;
   return (

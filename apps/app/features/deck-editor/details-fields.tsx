@@ -99,7 +99,11 @@ function Options({ details: { form, save } }: Pick<Props, 'details'>) {
   const unfiled = { id: null, name: t('library.unfiled') };
   const folders = [unfiled, ...(useFolders().data ?? [])];
   const folder = folders.find(({ id }) => id === folderId) ?? unfiled;
-  const summary = [folder.name, t(`editor.${visibility}`), strictSpelling && t('editor.strictSpelling')];
+  const summary = [
+    folder.name,
+    t(`editor.${visibility}`),
+    strictSpelling && t('editor.strictSpelling'),
+  ];
 
   const choose: typeof form.setValue = (field, value) => {
     form.setValue(field, value);

@@ -62,9 +62,15 @@ export function EditorCards({ deckId, total, added, selection, header, listRef }
           <Column gap="sm">
             {header}
             <Row justify="space-between" style={{ minHeight: TOUCH_TARGET }}>
-              <Heading>{total > 0 ? t('common.cards', { count: total }) : t('cards.title')}</Heading>
+              <Heading>
+                {total > 0 ? t('common.cards', { count: total }) : t('cards.title')}
+              </Heading>
               {total > 0 && !selection.ids && (
-                <Button kind="plain" label={t('library.select')} onPress={() => selection.select([])} />
+                <Button
+                  kind="plain"
+                  label={t('library.select')}
+                  onPress={() => selection.select([])}
+                />
               )}
             </Row>
             {total === 0 && (

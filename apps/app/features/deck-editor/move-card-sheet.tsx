@@ -54,10 +54,20 @@ export function MoveCardSheet({ card, index, total, onMoved, onClose }: Props) {
       <Column gap="sm">
         <Row>
           <Button grow icon={mdiArrowUp} label={t('editor.up')} onPress={() => move(place - 1)} />
-          <Button grow icon={mdiArrowDown} label={t('editor.down')} onPress={() => move(place + 1)} />
+          <Button
+            grow
+            icon={mdiArrowDown}
+            label={t('editor.down')}
+            onPress={() => move(place + 1)}
+          />
         </Row>
         <Row>
-          <Button grow icon={mdiArrowCollapseUp} label={t('editor.toTop')} onPress={() => move(0)} />
+          <Button
+            grow
+            icon={mdiArrowCollapseUp}
+            label={t('editor.toTop')}
+            onPress={() => move(0)}
+          />
           <Button
             grow
             icon={mdiArrowCollapseDown}

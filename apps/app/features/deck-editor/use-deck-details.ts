@@ -1,5 +1,9 @@
 import type { DeckSummary } from '@flashcard-quiz/client/library/decks';
-import { BLANK_DECK, deckDetailsSchema, type DeckDetails } from '@flashcard-quiz/core/library/forms';
+import {
+  BLANK_DECK,
+  deckDetailsSchema,
+  type DeckDetails,
+} from '@flashcard-quiz/core/library/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';

@@ -78,7 +78,11 @@ export function DeckCards({ deck }: { deck: DeckSummary }) {
         row={(index) => <RatedRow deckId={deck.id} index={index} onOpen={setEditing} />}
       />
       {editing && (
-        <CardSheet card={editing} {...actionsOn(editing.id)} onClose={() => setEditing(undefined)} />
+        <CardSheet
+          card={editing}
+          {...actionsOn(editing.id)}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </>
   );

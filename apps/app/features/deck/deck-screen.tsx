@@ -1,5 +1,11 @@
 import type { DeckSummary } from '@flashcard-quiz/client/library/decks';
-import { mdiDotsVertical, mdiPencilOutline, mdiStar, mdiStarOutline, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiDotsVertical,
+  mdiPencilOutline,
+  mdiStar,
+  mdiStarOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +37,9 @@ export function DeckScreen() {
       actions={deck && <DeckActions deck={deck} />}
       footer={!wide && deck && deck.counts.cards > 0 && <StudyButtons deckId={id} />}
     >
-      <Loaded query={query}>{(found) => (found ? <DeckCards deck={found} /> : <MissingDeck />)}</Loaded>
+      <Loaded query={query}>
+        {(found) => (found ? <DeckCards deck={found} /> : <MissingDeck />)}
+      </Loaded>
     </Screen>
   );
 }
@@ -60,7 +68,11 @@ function DeckActions({ deck }: { deck: DeckSummary }) {
         label={t('common.edit')}
         onPress={() => router.push(`/decks/${deck.id}/edit`)}
       />
-      <IconButton icon={mdiDotsVertical} label={t('library.more')} onPress={() => setMenuOpen(true)} />
+      <IconButton
+        icon={mdiDotsVertical}
+        label={t('library.more')}
+        onPress={() => setMenuOpen(true)}
+      />
       {menuOpen && (
         <Menu
           title={deck.title}

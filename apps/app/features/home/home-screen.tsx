@@ -6,6 +6,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
+import { AiUses } from './ai-uses';
 import { RecentDecks } from './recent-decks';
 import { StreakPanel } from './streak-panel';
 import { StudyToday } from './study-today';
@@ -23,6 +24,7 @@ export function HomeScreen() {
       footer={createBelow && <CreateButtons compact online={online} />}
     >
       <StreakPanel />
+      <AiUses />
       <Loaded query={decks}>
         {(list) =>
           list.length === 0 ? (

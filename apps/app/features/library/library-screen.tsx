@@ -154,7 +154,11 @@ function PhoneLinks() {
   const { t } = useTranslation();
   return (
     <>
-      <IconButton icon={mdiMagnify} label={t('shell.search')} onPress={() => router.push('/search')} />
+      <IconButton
+        icon={mdiMagnify}
+        label={t('shell.search')}
+        onPress={() => router.push('/search')}
+      />
       <IconButton
         icon={mdiTrashCanOutline}
         label={t('shell.trash')}

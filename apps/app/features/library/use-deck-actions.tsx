@@ -1,6 +1,11 @@
 import type { DeckSummary } from '@flashcard-quiz/client/library/decks';
 import type { FolderSummary } from '@flashcard-quiz/client/library/folders';
-import { mdiFolderMoveOutline, mdiStarOffOutline, mdiStarOutline, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiFolderMoveOutline,
+  mdiStarOffOutline,
+  mdiStarOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/use-action';

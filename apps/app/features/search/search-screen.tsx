@@ -62,7 +62,11 @@ export function SearchScreen() {
       {searchWords(sought).length > 0 ? (
         <Results text={sought} />
       ) : (
-        <EmptyState icon={mdiMagnify} title={t('search.prompt')} message={t('search.promptMessage')} />
+        <EmptyState
+          icon={mdiMagnify}
+          title={t('search.prompt')}
+          message={t('search.promptMessage')}
+        />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ export const home = {
     'Type your own cards, or let AI draft them from a lecture file, your notes or a topic.',
   streak_one: '{{count}} day streak',
   streak_other: '{{count}} day streak',
-  studiedToday: "Today is done. Come back tomorrow to keep it going.",
+  studiedToday: 'Today is done. Come back tomorrow to keep it going.',
   keepStreak: 'Rate {{cards}} cards or finish a quiz today to keep it.',
   startStreak: 'Rate {{cards}} cards or finish a quiz to start one.',
   studyToday: 'Study today',

@@ -13,5 +13,10 @@ export function createLibrary(device: Device) {
     ...createCards(device),
     ...createSearch(device),
     ...createTrash(device),
+
+    async studiedDates(): Promise<string[]> {
+      const days = await device.store.db.selectFrom('studyDay').select('date').execute();
+      return days.map(({ date }) => date);
+    },
   };
 }
