@@ -1,5 +1,7 @@
 import { common } from './en/common';
+import { draft } from './en/draft';
 import { errors, fieldErrors } from './en/errors';
+import { generate } from './en/generate';
 import { cards, deck, editor, home, library, search, trash } from './en/library';
 import { plans } from './en/plans';
 import { shell } from './en/shell';
@@ -10,15 +12,17 @@ export const english = {
   cards,
   common,
   deck,
+  draft,
   editor,
   errors,
   fieldErrors,
+  generate,
   home,
   library,
   plans,
   search,
   shell,
   source,
-  tutor,
   trash,
+  tutor,
 };

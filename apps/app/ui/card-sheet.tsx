@@ -16,6 +16,7 @@ import { Sheet } from './sheet';
 import { useIsWide } from './theme';
 
 interface Props {
+  title?: string;
   card: CardSides;
   /** Gets only the sides that were changed, so that an edit from another device survives. */
   onSave: (changed: Partial<CardSides>) => unknown;
@@ -26,7 +27,7 @@ interface Props {
 }
 
 /** Edits a card. It closes once `onSave` has finished, and shows the error if that fails. */
-export function CardSheet({ card, onSave, onDelete, onClose, children }: Props) {
+export function CardSheet({ title, card, onSave, onDelete, onClose, children }: Props) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const [opened] = useState({ front: card.front, back: card.back });
@@ -54,7 +55,10 @@ export function CardSheet({ card, onSave, onDelete, onClose, children }: Props) 
   };
 
   return (
-    <Sheet title={t('cards.edit')} onClose={() => (isDirty ? setLeaving(true) : onClose())}>
+    <Sheet
+      title={title ?? t('cards.edit')}
+      onClose={() => (isDirty ? setLeaving(true) : onClose())}
+    >
       {/* A phone's keyboard has no Shift+Enter, so there Enter breaks the line. */}
       <FormField
         {...field}

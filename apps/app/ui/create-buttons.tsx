@@ -1,4 +1,4 @@
-import { mdiCreationOutline, mdiPlus } from '@mdi/js';
+import { mdiCreationOutline, mdiLightningBoltOutline, mdiPlus } from '@mdi/js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
@@ -39,6 +39,14 @@ export function CreateButtons({ online, folderId, compact }: Props) {
           onPress={() => router.push('/generate')}
         />
       </Group>
+      {!online && (
+        <Button
+          kind="plain"
+          icon={mdiLightningBoltOutline}
+          label={t('generate.quick.fromNotes')}
+          onPress={() => router.push('/generate')}
+        />
+      )}
       {!online && (
         <Text variant="caption" color="quiet" centered>
           {t('library.offlineForAi')}

@@ -7,6 +7,7 @@ import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { AiUses } from './ai-uses';
+import { Drafts } from './drafts';
 import { RecentDecks } from './recent-decks';
 import { StreakPanel } from './streak-panel';
 import { StudyToday } from './study-today';
@@ -25,6 +26,7 @@ export function HomeScreen() {
     >
       <StreakPanel />
       <AiUses />
+      <Drafts />
       <Loaded query={decks}>
         {(list) =>
           list.length === 0 ? (

@@ -11,6 +11,10 @@ export const errors = {
 
 /** Keyed by the messages of the schemas in core. */
 export const fieldErrors = {
+  shortTopic: 'Type a topic of at least 3 characters.',
+  cardCount: 'Choose from 5 to 50 cards.',
+  pageRange: 'Choose pages that the file has, the lower number first.',
+  noFile: 'Choose a file first.',
   required: 'Fill this in.',
   tooLong: 'Too long: {{length}} of {{limit}} characters.',
   badCharacter: 'This has a character that cannot be saved.',
