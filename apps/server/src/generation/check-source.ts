@@ -48,6 +48,7 @@ const FITTING_QUESTION: Record<string, RegExp> = {
 const FIGURE = /(?:(?<!\w)[-−])?\p{N}+(?:[.,]\d+)*/gu;
 const FIGURE_WITH_UNIT = /(\p{N}) ?(%|°? ?\p{L}+(?:\/\p{L}+)?)/gu;
 
+const AUXILIARIES = [/^ (is|are|was|were|means)\b/, /^ (do|does|did)\b/];
 const SCENE_SETTING = /^(as|while|although|despite|from) [^,]+, /i;
 const KEPT_SHARE = { ofGap: 0.75, ofFreeCard: 0.5 };
 
@@ -113,9 +114,10 @@ function pointsAtGap(question: string, { before, asks, after }: Gap): boolean {
   if (!FITTING_QUESTION[asks]?.test(question)) return false;
 
   const isSubject = after !== '' && /(^|, )$/.test(before) && asks !== 'when';
-  const opening = (text: string) => /^ ?(is|are|was|were|do|does|did)\b/.exec(text)?.[1]?.[0];
+  const opening = (text: string) => AUXILIARIES.find((auxiliary) => auxiliary.test(text));
   const rest = /\b(?:what|who)( .*)/i.exec(question)?.[1] ?? '';
-  if (isSubject) return opening(rest) !== 'd' || opening(after) === 'd';
+  // An added "did" or "was" turns the doer into the one that it was done to.
+  if (isSubject) return opening(rest) === undefined || opening(rest) === opening(after);
 
   const asksForName = /\b(term|name) (for|of)\b/.test(question);
   if (asksForName) return /\b(called|known as|termed|referred to as) $/.test(before);

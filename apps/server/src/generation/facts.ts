@@ -19,7 +19,7 @@ export interface Fact extends Passage {
 const SMALL_PRINT =
   /https?:|www\.|\S@\S|©|(\. ?){4}|\b(copyright|all rights reserved|creative commons|isbn|doi|et al|office hours|deadline|due (on|by|date)|these materials)\b/i;
 const POINTS_AT_THE_DOCUMENT =
-  /\b(figure|fig\.|table|slide|chapter|equation|exercise) \(?\d|\b(this|next|previous|last) (slide|chapter|section|lecture|lesson|module|course|week|paper|book)\b|\b(shown|see) (above|below|here)\b/i;
+  /\b(figure|fig\.|table|slide|chapter|equation|exercise) \(?\d|\b(this|next|previous|last) (slide|chapter|section|lecture|lesson|module|course|week|paper|book)\b|\b(shown|see) (above|below|here)\b|\b(above|below)[.,)]/i;
 const INSTRUCTION =
   /^(let|suppose|consider|assume|recall|find|show|prove|calculate|explain|describe|discuss|identify|list|write|read|see|submit|bring|please|try|imagine)\b/i;
 
@@ -49,7 +49,8 @@ function isMostlyWords(text: string): boolean {
 
 function statesSomething({ kind, text, quote }: Passage): boolean {
   if (quote.length > LIMITS.sourceQuote || text.length > LIMITS.sourceQuote) return false;
-  if (SMALL_PRINT.test(text) || hasHigherMaths(text) || text.endsWith(':')) return false;
+  if (SMALL_PRINT.test(text) || hasHigherMaths(text) || /[:,-]$| (of|the|and|to)$/.test(text))
+    return false;
   if (kind === 'cell' || kind === 'pair') return /^\p{L}{2}[\p{L}\d .,'’/%()-]*: /u.test(text);
   if (POINTS_AT_THE_DOCUMENT.test(text) || INSTRUCTION.test(text) || /\?\W?$/.test(text)) {
     return false;

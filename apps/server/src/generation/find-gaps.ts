@@ -12,12 +12,12 @@ const MOST_WORDS = { answer: 10, question: 24, unclearQuestion: 3, heading: 4 };
 
 const ASIDE = /^(note|nb|tip|remember|important|warning|recall|definition|tandaan|paalala): /i;
 const CONNECTIVE =
-  /^((so|then|and|but|thus|hence|therefore|however|also|likewise|similarly|finally|again|later|currently|instead|moreover|furthermore|additionally|in (fact|contrast|addition|general|turn)|for (example|instance)|as a result|on the other hand),? )+/i;
+  /^((so|then|and|but|thus|hence|therefore|however|also|likewise|similarly|first(?=,)|second(?=,)|third(?=,)|finally|again|later|currently|instead|moreover|furthermore|additionally|in (fact|contrast|addition|general|turn)|for (example|instance)|as a result|on the other hand),? )+/i;
 const INSERTION = /, (however|also (called|known as|referred to)|including|such as)[^,]*,/g;
 const AFTERTHOUGHT =
-  /(;|, (which|whose|while|whereas|so|but|and (the|an?|it|they|then|thus)|such as|e\.g\.|[a-z]{3,}ing (the|an?|it|them|all))| - e\.g\.)\s.*$/;
+  /(;|, (which|whose|while|whereas|so|but|and (the|an?|it|they|then|thus)|such as|e\.g\.|(?!including|during)[a-z]{3,}ing(?= \S+ \S+ \S))| - e\.g\.)\s.*$/;
 const VAGUE =
-  /^(an? |the )?(people|persons?|humans?|individuals?|examples?|results?|ways?|things?|others?|times?|cases?|process|system|value|situation|difference|problem|approach(es)?|role|effects?|reasons?|purposes?|fact|question|term|goal|numbers?|kinds?|types?|forms?|parts?|day|one|two)$/i;
+  /^(an? |the )?(\w+est )?(people|persons?|humans?|individuals?|examples?|results?|ways?|things?|others?|times?|cases?|process|system|value|situation|difference|problem|approach(es)?|role|effects?|reasons?|purposes?|fact|question|term|goal|numbers?|kinds?|types?|forms?|parts?|day|one|two|lahat|ang lahat)$/i;
 const POINTS_BACK: Record<Language, RegExp> = {
   en: /\b(this|these|those|such|the (former|latter|following))\b|^\W*(it|they|he|she|we|you)\b/i,
   fil: /\b(ito|nito|iyon|noon|siya|sila|ako|ko|niya)\b/i,
@@ -30,6 +30,7 @@ function statementOf(text: string): string {
     .replace(CONNECTIVE, '')
     .replace(INSERTION, '')
     .replace(AFTERTHOUGHT, '')
+    .replace(/^([^,]{25,}), and .*/, '$1')
     .replace(/(?<!but) also (?!known|called)/, ' ')
     .replace(/[.!]$/, '');
 }
@@ -54,7 +55,8 @@ export function contextFor({ before, after, answer }: Gap, { heading, kind }: Fa
     kind !== 'list' &&
     !/^ (is the term|ang|ay) /.test(after);
   const adds = shareIn(subject, [...clues, ...answerTermsOf(answer)]) === 0;
-  const isName = isTerm(heading) && wordCount(heading) <= MOST_WORDS.heading;
+  const isName =
+    isTerm(heading) && !heading.includes(' of ') && wordCount(heading) <= MOST_WORDS.heading;
   return isNeeded && adds && isName ? heading : '';
 }
 

@@ -62,6 +62,8 @@ export function labelGaps(statement: string, fact: Fact): Gap[] | null {
   if (!isTerm(label.replace(/^in [^,]+, | (includes?|is|are)$/i, ''))) return [];
   if (/^D[JN]*N[CMV]/.test(shapeOf(label).letters)) return [];
 
+  if (shareIn(termsOf(label), termsOf(value)) === 1) return [];
+
   const isFigure = /^\W?\d| = /.test(value);
   if (isFigure || fact.kind !== 'sentence') return [forward(3)];
   if (ATTRIBUTE.test(label) && wordCount(label) <= 2) {

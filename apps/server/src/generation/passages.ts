@@ -79,7 +79,10 @@ function readLine({ text, written, pair }: NoteLine, isPasted: boolean): Wording
   const isAboutHandout = pair && HANDOUT_LABEL.test(pair.term) && wordCount(pair.meaning) < 6;
   const isChartLabel = pair?.isTight && !isPasted && !text.includes(' ');
   if (isAboutHandout || isChartLabel) return [];
-  return splitSentences(text).map((sentence) => ({
+  const sentences = splitSentences(text);
+  // A paragraph that stops without a full stop goes on in the next column or page.
+  if (!isPasted && sentences.length > 2 && /[a-z]$/.test(text)) sentences.pop();
+  return sentences.map((sentence) => ({
     kind: 'sentence',
     text: pair && sentence === text ? withPlainSeparator(pair) : sentence,
     quote: written.includes(sentence) ? sentence : written,

@@ -61,7 +61,9 @@ function letterOf(word: string, tags: string[]): string {
 export function questionWordFor(phrase: string): string {
   const tagged = nlp(phrase);
   if (tagged.has('^the? #Country+$')) return 'which country';
-  return tagged.has('(#Person|#Demonym|#Actor)$') && /[A-Z]/.test(phrase) ? 'who' : 'what';
+  return tagged.has('(#Person|#Demonym|#Actor)$') && /^([Tt]he )?(?!The |An? )[A-Z]/.test(phrase)
+    ? 'who'
+    : 'what';
 }
 
 export function shapeOf(sentence: string): PhraseShape {

@@ -22,12 +22,21 @@ interface Stretch {
 const FACTS_PER_STRETCH = 16;
 const TRIES_PER_VISIT = 3;
 /** Anything below this waits until the whole document has given its better cards. */
-const GOOD_WORTH = 1.5;
-const WORTH = { pair: 2, withoutGap: -3, secondGap: -1 };
+const GOOD_WORTH = 1;
+const WORTH = { pair: 2, withoutGap: -3, secondGap: -1, cardHere: -2, cardNextDoor: -1 };
 
-function cutEvenly<T>(items: T[], parts: number): T[][] {
-  const edge = (part: number) => Math.round((part * items.length) / parts);
-  return Array.from({ length: parts }, (_, part) => items.slice(edge(part), edge(part + 1)));
+const lengthOf = (facts: Fact[]) => facts.reduce((sum, { text }) => sum + text.length, 0);
+
+/** Into at most `count` runs of about equal length. */
+function cutEvenly(facts: Fact[], count: number): Fact[][] {
+  const share = lengthOf(facts) / count;
+  const runs = Array.from({ length: count }, (): Fact[] => []);
+  let offset = 0;
+  for (const fact of facts) {
+    runs[Math.floor((offset + fact.text.length / 2) / share)]?.push(fact);
+    offset += fact.text.length;
+  }
+  return runs.filter((run) => run.length > 0);
 }
 
 function sectionsOf(facts: Fact[]): Fact[][] {
@@ -42,10 +51,10 @@ function sectionsOf(facts: Fact[]): Fact[][] {
 /** Every section gets a stretch and long ones get several; too many sections have to share. */
 function cutIntoStretches(facts: Fact[], count: number): Fact[][] {
   const sections = sectionsOf(facts);
-  if (sections.length >= count) return cutEvenly(sections, count).map((group) => group.flat());
+  if (sections.length > count) return cutEvenly(facts, count);
 
-  const shares = sections.map((section) => ({ section, parts: 1 }));
-  const load = ({ section, parts }: (typeof shares)[number]) => section.length / parts;
+  const shares = sections.map((section) => ({ section, length: lengthOf(section), parts: 1 }));
+  const load = ({ length, parts }: (typeof shares)[number]) => length / parts;
   for (let left = Math.min(count, facts.length) - sections.length; left > 0; left -= 1) {
     shares.reduce((a, b) => (load(b) > load(a) ? b : a)).parts += 1;
   }
@@ -88,12 +97,23 @@ export class Plan {
     const bestWorth = (stretch: Stretch) => attemptsIn(stretch)[0]?.worth ?? -Infinity;
     const awaitsFirstCard = (stretch: Stretch) =>
       stretch.cards === 0 && stretch.misses < TRIES_PER_VISIT && bestWorth(stretch) >= GOOD_WORTH;
-    const promise = (stretch: Stretch) => bestWorth(stretch) - stretch.cards;
 
-    this.current =
-      this.stretches.find(awaitsFirstCard) ??
-      this.stretches.toSorted((a, b) => promise(b) - promise(a) || 0)[0];
+    this.current = this.stretches.find(awaitsFirstCard) ?? this.bestForAnotherCard();
     return this.current && attemptsIn(this.current).shift();
+  }
+
+  /** Weighs what a stretch still offers against the cards that it and its neighbours have. */
+  private bestForAnotherCard(): Stretch | undefined {
+    const offers = this.stretches.flatMap((stretch, index, all) => {
+      const [best] = attemptsIn(stretch);
+      const nextDoor = (all[index - 1]?.cards ?? 0) + (all[index + 1]?.cards ?? 0);
+      const crowding = stretch.cards * WORTH.cardHere + nextDoor * WORTH.cardNextDoor;
+      return best
+        ? { stretch, isGood: best.worth >= GOOD_WORTH, worth: best.worth + crowding }
+        : [];
+    });
+    const good = offers.filter(({ isGood }) => isGood);
+    return (good.length > 0 ? good : offers).sort(bestFirst)[0]?.stretch;
   }
 
   /** Says how the last attempt went. A fact gives one card at most. */

@@ -29,11 +29,11 @@ function objectOf(properties: Record<string, unknown>) {
 const TEXT = { type: 'string' };
 // Under a key named "front", a small model tends to write a statement.
 const QUESTION = objectOf({ question: TEXT });
-const QUESTION_AND_ANSWER = objectOf({ question: TEXT, answer: TEXT });
+export const QUESTION_AND_ANSWER = objectOf({ question: TEXT, answer: TEXT });
 const CARD = objectOf({ front: TEXT, back: TEXT });
 
-export function cardsSchema(count: number) {
-  return objectOf({ cards: { type: 'array', items: CARD, minItems: count, maxItems: count } });
+export function cardsSchema(count: number, card = CARD) {
+  return objectOf({ cards: { type: 'array', items: card, minItems: count, maxItems: count } });
 }
 
 const noteMessage = (heading: string | undefined, note: string): ChatMessage => ({

@@ -27,6 +27,7 @@ const FIGURE = String.raw`(?:(?:[Aa]bout|approximately|around|[Oo]ver|nearly|som
 const AMOUNT = String.raw`${FIGURE} ?(?:%|° ?[CF]|percent|mm ?Hg|[mkcµnd]?[gLlm](?:\/\w+)?|[KMG]B|bpm)(?!\w)`;
 const DURATION = String.raw`${FIGURE} (?:(?:milli)?second|minute|hour|day|week|month|year)s?\b`;
 const DATE = String.raw`(?:[A-Z][a-z]+ (?:\d{1,2}, )?)?(?:1\d|20)\d\d\b(?![-–,]\d|,? (?:and|or|at) \d)`;
+const LIST = '[^,]+(?:, [^,]+)*,? (?:and|or) [^,]+';
 /** Up to the sentence's first figure, so that half of a range or a list is never the answer. */
 const NO_FIGURE_YET = String.raw`(?:\D*? )??`;
 const WHOLE_FIGURE = String.raw`(?! ?(?:to|and|or|[-–±]) ?\d)`;
@@ -46,6 +47,9 @@ const WORDINGS = {
       1.5,
       'how many',
     ),
+    rule('', '(?:\\S+ ){0,4}?\\S+', ' (?:refers? to|means|is defined as) ', 3.5),
+    rule('.* (?:consists? of|includes?|composed of|made up of|divided into) ', LIST, '$', 2.5),
+    rule('[^,]* (?<!only |even )', '(?:if|when|before|after) [^,]+', '$', 1.2, 'when'),
     rule('.* ', 'by [a-z]+ing [^,]+', '$', 2, 'how'),
     rule('.*[^y] ', 'because [^,]+', '$', 2, 'why'),
   ],
@@ -72,6 +76,13 @@ function cut(statement: string, [start, end]: [number, number], asks: string, wo
   return { before: statement.slice(0, start), asks, after: statement.slice(end), answer, worth };
 }
 
+/** In a story, "the ships" or "volunteers" means nothing without the sentences before it. */
+function isPassingMention({ answer, before, asks }: Gap, statement: string, letters: string) {
+  const isPast = /^[^CMV]*E/.test(letters) || /\b(was|were|had|did)\b/.test(statement);
+  const isName = asks !== 'what' || (before === '' ? /.[A-Z]/ : /[A-Z]/).test(answer);
+  return isPast && !isName && !/\S{11}/.test(answer);
+}
+
 function phraseGaps(statement: string): Gap[] {
   const shape = shapeOf(statement);
   return ENGLISH_SHAPES.flatMap(({ pattern, worth }) => {
@@ -82,6 +93,7 @@ function phraseGaps(statement: string): Gap[] {
     const gap = cut(statement, span, asks, worth);
     // The longer the way to a gap at the end, the more a question has to be rearranged.
     const awkwardness = gap.after === '' ? Math.max(0, before.length - 8) / 6 : 0;
+    if (worth < 3 && isPassingMention(gap, statement, shape.letters)) return [];
     return [{ ...gap, worth: worth + specificity(gap.answer, before === '') - awkwardness }];
   });
 }
