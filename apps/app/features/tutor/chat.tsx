@@ -35,7 +35,7 @@ interface Props {
 export function Chat({ deck, openedCardId, wrongAnswer }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { turn, ask, stop, usesLeft } = useAsking(deck.id);
+  const { turn, hasReplied, ask, stop, usesLeft } = useAsking(deck.id);
   const draft = useMessageDraft(deck.id);
   const [chosenId, setChosenId] = useState(openedCardId);
   const { data: card } = useLocalQuery(
@@ -52,7 +52,7 @@ export function Chat({ deck, openedCardId, wrongAnswer }: Props) {
   const canAsk = online && !busy;
   const isOpenedCard = card && card.id === openedCardId;
   const answer = isOpenedCard ? wrongAnswer?.slice(0, LONGEST_QUOTED_ANSWER) : undefined;
-  const offersToExplain = isOpenedCard && !turn;
+  const offersToExplain = isOpenedCard && !turn && !hasReplied;
 
   function askChip(intent: TutorIntent) {
     const wording = intent === 'explain' && answer ? 'wrongAnswer' : intent;

@@ -2,7 +2,6 @@ import type { ChatMessage } from '@flashcard-quiz/client/tutor/tutor';
 import { mdiFlagOutline } from '@mdi/js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
@@ -65,9 +64,10 @@ export const Message = memo(function Message({ id, role, text, onReport }: Props
   );
 });
 
-const styles = StyleSheet.create({
+// Plain objects: on the web a style sheet's padding would lose to the panel's own.
+const styles = {
   question: { alignSelf: 'flex-end', maxWidth: '85%', paddingVertical: space.md },
-  reply: { paddingTop: 0, paddingEnd: 0 },
+  reply: { paddingTop: 0, paddingRight: 0 },
   byline: { minHeight: TOUCH_TARGET },
   replyText: { paddingEnd: space.lg },
-});
+} as const;

@@ -1,4 +1,5 @@
 import { mdiMessageTextOutline } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '@/data/client';
@@ -6,6 +7,7 @@ import { useLocalQuery } from '@/data/use-local-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Loaded } from '@/ui/loaded';
+import { Loading } from '@/ui/loading';
 import { Screen } from '@/ui/screen';
 import { Chat } from './chat';
 
@@ -16,7 +18,13 @@ export function TutorScreen() {
     card?: string;
     answer?: string;
   }>();
-  const isGuest = useClient().userId === null;
+  const { userId, sync } = useClient();
+  const isGuest = userId === null;
+  // The chat, or the deck itself, may have begun on another device a moment ago.
+  const catchingUp = useQuery({
+    queryKey: ['tutor', 'sync'],
+    queryFn: () => sync.syncNow().then(() => null),
+  }).isFetching;
   const deck = useLocalQuery(['tutor', 'deck', id], ['deck'], (client) => client.library.deck(id));
 
   if (deck.data && !isGuest) {
@@ -38,6 +46,8 @@ export function TutorScreen() {
                 onPress={() => router.push('/sign-in')}
               />
             </EmptyState>
+          ) : catchingUp ? (
+            <Loading />
           ) : (
             <EmptyState title={t('tutor.noDeck')} message={t('tutor.noDeckWhy')} />
           )

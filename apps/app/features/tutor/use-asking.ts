@@ -16,6 +16,7 @@ export function useAsking(deckId: string) {
   const client = useClient();
   const { usesLeft, isUsedUp } = useQuota();
   const [turn, setTurn] = useState<Turn>();
+  const [hasReplied, setHasReplied] = useState(false);
   const running = useRef<AbortController>(undefined);
 
   async function answer(question: Question, signal: AbortSignal, isRetry: boolean) {
@@ -36,6 +37,7 @@ export function useAsking(deckId: string) {
     try {
       const reply = await answer(question, signal, isRetry);
       setTurn(reply ? { question, state: 'answered', reply } : undefined);
+      if (reply) setHasReplied(true);
       return reply !== '';
     } catch (error) {
       const needsPlan = error instanceof ApiError && error.code === 'quota';
@@ -49,5 +51,11 @@ export function useAsking(deckId: string) {
     }
   }
 
-  return { turn, ask, stop: () => running.current?.abort(), usesLeft: usesLeft('tutor') };
+  return {
+    turn,
+    hasReplied,
+    ask,
+    stop: () => running.current?.abort(),
+    usesLeft: usesLeft('tutor'),
+  };
 }

@@ -3,6 +3,8 @@ import { existsSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:
 import { uptime } from 'node:os';
 import { join } from 'node:path';
 
+export class FolderInUseError extends Error {}
+
 const heldHere = new Set<string>();
 
 /** A file that names its owner's process, so that a killed server's lock is taken over at once. */
@@ -12,7 +14,7 @@ export function lockFolder(folder: string) {
   if (wasAbandoned) {
     const owner = Number(readFileSync(file, 'utf8'));
     if (isHeld(file, owner)) {
-      throw new Error(
+      throw new FolderInUseError(
         `The data folder ${folder} is in use by another server (process ${owner}). Stop it, or set DATA_DIR to another folder.`,
       );
     }
