@@ -2,6 +2,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
+// That set-up also swaps FlashList for a component that this version does not export.
+jest.dontMock('@shopify/flash-list');
+
 jest.mock('expo-sqlite', () => {
   const { openNodeSqlite } = require('@flashcard-quiz/client/store/node-sqlite');
   const databases = new Map();
