@@ -5,7 +5,12 @@ import type { KeyHandlers } from './key-handlers';
 const FIELDS = 'input, textarea';
 const CONTROLS = 'button, a, [role=button], [role=radio], [role=checkbox], [role=switch]';
 
-/** Shortcuts of the screen in front. Typing, open dialogs and focused buttons keep their keys. */
+// A click leaves focus on its button, where Space or Enter would press it again.
+let clicked: Node | null = null;
+addEventListener('pointerdown', ({ target }) => (clicked = target as Node), true);
+addEventListener('keydown', ({ key }) => key === 'Tab' && (clicked = null), true);
+
+/** Shortcuts of the screen in front. Typing, open dialogs and tabbed-to buttons keep their keys. */
 export function useKeys(handlers: KeyHandlers): void {
   const inFront = useIsFocused();
 
@@ -17,7 +22,12 @@ export function useKeys(handlers: KeyHandlers): void {
 
     const target = event.target instanceof Element ? event.target : document.body;
     if (!withModifier && key !== 'escape' && target.closest(FIELDS)) return;
-    if (!withModifier && (key === ' ' || key === 'enter') && target.closest(CONTROLS)) return;
+    const control = !withModifier && (key === ' ' || key === 'enter') && target.closest(CONTROLS);
+    if (control instanceof HTMLElement) {
+      if (!control.contains(clicked) && !event.repeat) return;
+      if (!event.repeat) control.blur();
+      event.stopPropagation();
+    }
 
     event.preventDefault();
     if (!event.repeat) handler();

@@ -1,0 +1,1 @@
+export function vibrate(_effect: string): void {}
