@@ -8,6 +8,7 @@ import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { AiUses } from './ai-uses';
 import { Drafts } from './drafts';
+import { ContinueStudying } from './continue-studying';
 import { RecentDecks } from './recent-decks';
 import { StreakPanel } from './streak-panel';
 import { StudyToday } from './study-today';
@@ -35,6 +36,7 @@ export function HomeScreen() {
             </EmptyState>
           ) : (
             <>
+              <ContinueStudying />
               <StudyToday decks={list} />
               <RecentDecks decks={list} />
             </>
