@@ -16,6 +16,12 @@ test.each([
   ['• Adult pulse: 60–100 per minute', '[what] is Adult pulse', '60–100 per minute'],
   ['Regular insulin peaks in 2 to 4 hours.', 'Regular insulin peaks [when]', 'in 2 to 4 hours'],
   ['The Katipunan was founded in 1892.', 'The Katipunan was founded [when]', 'in 1892'],
+  ['1896 – Rizal was executed in Manila', 'Rizal was executed in Manila [when]', '1896'],
+  [
+    'Aspirin relieves fever (except in children).',
+    '[what] relieves fever (except in children)',
+    'Aspirin',
+  ],
   ['Insulin\n• Lowers blood glucose', '[what] lowers blood glucose', 'Insulin'],
   ['Drug\tAntidote\nHeparin\tProtamine', '[what] is Antidote of Heparin', 'Protamine'],
   [

@@ -1,4 +1,4 @@
-import { isTerm } from '@flashcard-quiz/core/quick-cards/phrases';
+import { isTerm, oneOf } from '@flashcard-quiz/core/quick-cards/phrases';
 import { collapseSpaces } from '@flashcard-quiz/core/text/fold';
 import type { Language } from '@flashcard-quiz/core/text/language';
 import { givesAnswerAway } from './check-card';
@@ -11,13 +11,20 @@ import { answerTermsOf, shareIn, termsOf, wordCount } from './terms';
 const MOST_WORDS = { answer: 10, question: 24, unclearQuestion: 3, heading: 4 };
 
 const ASIDE = /^(note|nb|tip|remember|important|warning|recall|definition|tandaan|paalala): /i;
-const CONNECTIVE =
-  /^((so|then|and|but|thus|hence|therefore|however|also|likewise|similarly|first(?=,)|second(?=,)|third(?=,)|finally|again|later|currently|instead|moreover|furthermore|additionally|in (fact|contrast|addition|general|turn)|for (example|instance)|as a result|on the other hand),? )+/i;
+const CONNECTIVES = `so|then|and|but|thus|hence|therefore|however|also|likewise|similarly|finally|
+  again|later|currently|instead|moreover|furthermore|additionally|(first|second|third)(?=,)|
+  in (fact|contrast|addition|general|turn)|for (example|instance)|as a result|on the other hand`;
+const CONNECTIVE = new RegExp(`^((${CONNECTIVES.replace(/\n +/g, '')}),? )+`, 'i');
+/** One that makes an exception belongs to the statement. */
+const BRACKETED = / \((?!except|unless|only|not )[^()]*\)|\*+$/g;
 const INSERTION = /, (however|also (called|known as|referred to)|including|such as)[^,]*,/g;
 const AFTERTHOUGHT =
-  /(;|, (which|whose|while|whereas|so|but|and (the|an?|it|they|then|thus)|such as|e\.g\.|(?!including|during)[a-z]{3,}ing(?= \S+ \S+ \S))| - e\.g\.)\s.*$/;
-const VAGUE =
-  /^(an? |the )?(\w+est )?(people|persons?|humans?|individuals?|examples?|results?|ways?|things?|others?|times?|cases?|process|system|value|situation|difference|problem|approach(es)?|role|effects?|reasons?|purposes?|fact|question|term|goal|numbers?|kinds?|types?|forms?|parts?|day|one|two|lahat|ang lahat)$/i;
+  /(;|, (which|whose|while|whereas|so|but(?! not| only)|and (the|an?|it|they|then|thus)|such as|e\.g\.|(?!including|during)[a-z]{3,}ing(?= \S+ \S+ \S))| - e\.g\.)\s.*$/;
+const VAGUE_NOUN = oneOf(`
+  people, persons?, humans?, individuals?, examples?, results?, ways?, things?, others?, times?,
+  cases?, process, system, value, situation, difference, problem, approach(?:es)?, role, effects?,
+  reasons?, purposes?, fact, question, term, goal, numbers?, kinds?, types?, forms?, parts?, day,
+  one, two, lahat`);
 const POINTS_BACK: Record<Language, RegExp> = {
   en: /\b(this|these|those|such|the (former|latter|following))\b|^\W*(it|they|he|she|we|you)\b/i,
   fil: /\b(ito|nito|iyon|noon|siya|sila|ako|ko|niya)\b/i,
@@ -25,7 +32,7 @@ const POINTS_BACK: Record<Language, RegExp> = {
 
 /** The main statement, without the asides that would make its question long. */
 function statementOf(text: string): string {
-  return collapseSpaces(text.replace(/ \([^()]*\)|\*+$/g, ''))
+  return collapseSpaces(text.replace(BRACKETED, ''))
     .replace(ASIDE, '')
     .replace(CONNECTIVE, '')
     .replace(INSERTION, '')
@@ -40,7 +47,7 @@ function isFair({ before, after, answer }: Gap): boolean {
   return (
     wordCount(answer) <= MOST_WORDS.answer &&
     wordCount(question) <= MOST_WORDS.question &&
-    !VAGUE.test(answer) &&
+    !VAGUE_NOUN.test(answer.replace(/^(an? |the |ang )?(\w+est )?/i, '')) &&
     !/^(its|their|his|her|every) /i.test(answer) &&
     !givesAnswerAway({ front: question, back: answer })
   );

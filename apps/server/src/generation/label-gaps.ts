@@ -1,4 +1,4 @@
-import { isTerm } from '@flashcard-quiz/core/quick-cards/phrases';
+import { isTerm, oneOf } from '@flashcard-quiz/core/quick-cards/phrases';
 import type { Fact } from './facts';
 import type { Gap } from './gap';
 import { shapeOf } from './phrase-shape';
@@ -6,11 +6,18 @@ import { shareIn, termsOf, wordCount } from './terms';
 
 const LONGEST_TERM_WORDS = 5;
 
-const LABELLED = [/^([^:]{1,90})(:) (.+)$/, /^(.{0,60}?\D)( [-–—=]) (.+)$/];
+const LABELLED = [/^([^:]{1,90})(:) (.+)$/, /^(.{1,60}?)(?!(?<=\d) . \d)( [-–—=]) (.+)$/];
 const CONDITION = /^(if|when|once) /i;
 /** Names a property of the heading's subject, or a part of a lesson, and is no term itself. */
-const ATTRIBUTE =
-  /\b(causes?|symptoms?|signs?|treatments?|management|functions?|uses|examples?|purpose|location|effects?|types?|kinds?|(dis)?advantages?|features|factors|assumptions?|output|input|tools|dose|prevention|diagnosis|history|introduction|overview|summary|background|conclusions?|results|methods|steps|notes?|includes?|is|are|halimbawa|sanhi|bunga|uri)\b/i;
+const ATTRIBUTE_WORD = oneOf(`
+  causes?, symptoms?, signs?, treatments?, management, functions?, uses, examples?, purpose,
+  location, effects?, types?, kinds?, (?:dis)?advantages?, features, factors, assumptions?, output,
+  input, tools, dose, prevention, diagnosis, history, introduction, overview, summary, background,
+  conclusions?, results, methods, steps, notes?, includes?, is, are, halimbawa, sanhi, bunga, uri`);
+const YEAR_OR_DATE = /^(\w+\.? (\d{1,2}, )?)?(1\d|20)\d\d$/;
+const SHORTEST_DESCRIPTION_WORDS = 5;
+
+const isAttribute = (text: string) => text.split(' ').some((word) => ATTRIBUTE_WORD.test(word));
 
 const gapAtEnd = (before: string, asks: string, answer: string, worth: number): Gap => ({
   before,
@@ -42,6 +49,15 @@ function namingGaps(name: string, meaning: string, { language }: Fact): Gap[] {
   return [gapAtStart('what', `is the term for ${meaning}`, name, 3)];
 }
 
+/** Asks for what follows the label. */
+function valueGap(label: string, sign: string, value: string, fact: Fact, worth: number): Gap {
+  if (fact.language === 'fil') return gapAtStart('ano', `ang ${label}`, value, worth);
+  if (sign === ' =') return gapAtEnd(`${label} equals `, 'what', value, worth);
+  if (/ (includes?|is|are)$/.test(label)) return gapAtEnd(`${label} `, 'what', value, worth);
+  const verb = fact.kind === 'list' || /^\S+( \S+)?[^su]s$/.test(label) ? 'are' : 'is';
+  return gapAtStart('what', `${verb} ${label}`, value, worth);
+}
+
 /** For "term: meaning" and "attribute: value". Null for any other statement. */
 export function labelGaps(statement: string, fact: Fact): Gap[] | null {
   const [, label, sign, value] = LABELLED.map((form) => form.exec(statement)).find(Boolean) ?? [];
@@ -52,21 +68,19 @@ export function labelGaps(statement: string, fact: Fact): Gap[] | null {
   }
   if (wordCount(label) > LONGEST_TERM_WORDS + 3 || label.length < 2) return [];
 
-  const forward = (worth: number): Gap => {
-    if (fact.language === 'fil') return gapAtStart('ano', `ang ${label}`, value, worth);
-    if (sign === ' =') return gapAtEnd(`${label} equals `, 'what', value, worth);
-    if (/ (includes?|is|are)$/.test(label)) return gapAtEnd(`${label} `, 'what', value, worth);
-    const verb = fact.kind === 'list' || /^\S+( \S+)?[^su]s$/.test(label) ? 'are' : 'is';
-    return gapAtStart('what', `${verb} ${label}`, value, worth);
-  };
+  if (YEAR_OR_DATE.test(label)) {
+    const asks = fact.language === 'fil' ? 'kailan' : 'when';
+    return wordCount(value) >= 3 ? [gapAtEnd(`${value} `, asks, label, 3)] : [];
+  }
   if (!isTerm(label.replace(/^in [^,]+, | (includes?|is|are)$/i, ''))) return [];
   if (/^D[JN]*N[CMV]/.test(shapeOf(label).letters)) return [];
 
   if (shareIn(termsOf(label), termsOf(value)) === 1) return [];
 
+  const forward = (worth: number) => valueGap(label, sign, value, fact, worth);
   const isFigure = /^\W?\d| = /.test(value);
   if (isFigure || fact.kind !== 'sentence') return [forward(3)];
-  if (ATTRIBUTE.test(label) && wordCount(label) <= 2) {
+  if (isAttribute(label) && wordCount(label) <= 2) {
     return isTerm(fact.heading) && wordCount(fact.heading) <= 3 ? [forward(2)] : [];
   }
   if (sign === ' =' && wordCount(label) > 2) return [forward(2)];
@@ -74,9 +88,9 @@ export function labelGaps(statement: string, fact: Fact): Gap[] | null {
   return [...namingGaps(label, value, fact), forward(value.includes(' + ') ? 3.5 : 2)];
 }
 
-function isFragment(text: string): 'does' | 'done' | 'thing' | null {
+function fragmentKind(text: string): 'does' | 'done' | 'thing' | null {
   const { letters } = shapeOf(text);
-  if (/^V/.test(letters) && /^\w+[^s]s /.test(text)) return 'does';
+  if (/^V/.test(letters) && /^\w+[^s]s (?!in |of )/.test(text)) return 'does';
   if (/^E[pb]/.test(letters)) return 'done';
   return /^[DJN]*N(o|p|w|E[pb])/.test(letters) && !/^[^w]*[CMV]/.test(letters) ? 'thing' : null;
 }
@@ -87,20 +101,25 @@ function isFragment(text: string): 'does' | 'done' | 'thing' | null {
  */
 export function headingGaps(statement: string, fact: Fact): Gap[] | null {
   const { heading, earlier, language } = fact;
-  const fragment = language === 'en' ? isFragment(statement) : null;
+  const fragment = language === 'en' ? fragmentKind(statement) : null;
   if (!fragment) return null;
 
   const namesThing =
-    /^D?[JNH]{0,3}[NHV]$/.test(shapeOf(heading).letters) && !ATTRIBUTE.test(heading);
+    isTerm(heading) &&
+    /^D?[JNH]{0,3}[NHV]$/.test(shapeOf(heading).letters) &&
+    !isAttribute(heading);
   const keepsSubject = (text: string) => {
     const subject = termsOf(heading);
     const opensWithIt = shareIn(subject, termsOf(text).slice(0, subject.length)) === 1;
-    return opensWithIt || (!LABELLED.some((form) => form.test(text)) && isFragment(text) !== null);
+    return (
+      opensWithIt || (!LABELLED.some((form) => form.test(text)) && fragmentKind(text) !== null)
+    );
   };
   if (!namesThing || !earlier?.every(keepsSubject)) return [];
 
   if (fragment === 'does') return [gapAtStart('what', statement, heading, 2.5)];
   const described = statement.replace(/^[A-Z](?=[a-z ])/, lower);
   if (fragment === 'done') return [gapAtStart('what', `is ${described}`, heading, 2.5)];
-  return earlier.length === 0 ? [gapAtStart('what', `is ${described}`, heading, 4)] : [];
+  const definesIt = earlier.length === 0 && wordCount(statement) >= SHORTEST_DESCRIPTION_WORDS;
+  return definesIt ? [gapAtStart('what', `is ${described}`, heading, 4)] : [];
 }
