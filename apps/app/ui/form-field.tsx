@@ -33,7 +33,7 @@ export function FormField<Values extends FieldValues>({
   } = useController({ control, name });
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current);
-  useImperativeHandle(inputRef, () => input.current);
+  useImperativeHandle<TextInput | null, TextInput | null>(inputRef, () => input.current);
   const text = String(value ?? '');
   const nearLimit = limit !== undefined && text.length >= limit * COUNT_FROM;
   const counts = { length: text.length, limit };
