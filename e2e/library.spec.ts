@@ -1,5 +1,6 @@
-import { button, createDeck, field, ISLANDS, openLibrary, typeCards } from './support/decks';
+import { button, createDeck, field, ISLANDS, openLibrary } from './support/decks';
 import { continueAsGuest } from './support/getting-in';
+import { startRegistered } from './support/registered';
 import { expect, test } from './support/test';
 
 const deckRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title} \\d`) });
@@ -80,5 +81,67 @@ test.describe('without an account', () => {
     await button(page, 'Options for Finals').click();
     await button(page, 'Delete folder').click();
     await expect(page.getByRole('heading', { name: '2 decks' })).toBeVisible();
+  });
+});
+
+test.describe('with an account', () => {
+  test.beforeEach(async ({ page }) => {
+    await startRegistered(page);
+    await page.goto('/');
+  });
+
+  /** Gives the other browser the session and none of the data. */
+  async function signInLike(page, other) {
+    await other.context().addCookies(await page.context().cookies());
+    await other.goto('/health');
+    const session = await page.evaluate(() => localStorage.getItem('session'));
+    await other.evaluate((stored) => localStorage.setItem('session', stored), session);
+    return other;
+  }
+
+  async function expectAfterSync(other, path, target) {
+    await expect(async () => {
+      await other.goto(path);
+      await expect(target).toBeVisible({ timeout: 8000 });
+    }).toPass({ timeout: 40_000 });
+  }
+
+  test('acceptance 1: a new Library says "No decks yet" and offers to create', async ({ page }) => {
+    await openLibrary(page);
+    await expect(page.getByText('No decks yet')).toBeVisible();
+    await expect(button(page, 'New deck')).toBeEnabled();
+    await expect(button(page, 'Make with AI')).toBeEnabled();
+  });
+
+  test('acceptance 2: a typed deck is in Library and on the website', async ({
+    page,
+    secondBrowser,
+  }) => {
+    await createDeck(page);
+    await page.goto('/library');
+    await expect(button(page, 'Islands 4 cards')).toBeVisible();
+
+    const laptop = await signInLike(page, await secondBrowser());
+    await expectAfterSync(laptop, '/library', button(laptop, 'Islands 4 cards'));
+  });
+
+  test('acceptance 10: an offline edit is kept and synced, and AI is off meanwhile', async ({
+    page,
+    context,
+    secondBrowser,
+  }) => {
+    const deckId = await createDeck(page);
+    await context.setOffline(true);
+    await expect(button(page, 'Tutor')).toBeDisabled();
+    await expect(page.getByText("You're offline. AI needs").last()).toBeVisible();
+    await page.getByRole('button', { name: /Largest island/ }).click();
+    await field(page, 'Back').fill('Luzon, in the north');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Largest island Luzon, in the north')).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(button(page, 'Tutor')).toBeEnabled();
+    const laptop = await signInLike(page, await secondBrowser());
+    await expectAfterSync(laptop, `/decks/${deckId}`, laptop.getByText('Luzon, in the north'));
   });
 });

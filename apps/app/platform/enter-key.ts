@@ -1,7 +1,7 @@
 import type { TextInputProps } from 'react-native';
 
 /** Props for a field of several lines in which Enter moves on, and does not break the line. */
-export function onEnterKey(moveOn: () => void): TextInputProps {
+export function useEnterKey(moveOn: () => void): TextInputProps {
   return { submitBehavior: 'submit', onSubmitEditing: moveOn };
 }
 

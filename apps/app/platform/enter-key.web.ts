@@ -3,7 +3,7 @@ import type { TextInputProps } from 'react-native';
 const COMPOSING = 229;
 
 /** Shift+Enter still breaks the line. react-native-web's own submit would blur the field. */
-export function onEnterKey(moveOn: () => void): TextInputProps {
+export function useEnterKey(moveOn: () => void): TextInputProps {
   return {
     onKeyPress(event) {
       const key = event.nativeEvent as unknown as KeyboardEvent;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Row } from './layout';
+import { Column } from './layout';
+import { ShelfRow } from './list-row';
 import { Text } from './text';
-import { radius, space, useColors, useIsWide } from './theme';
-import { Touchable, type TouchableProps } from './touchable';
+import { space, useIsWide } from './theme';
+import type { TouchableProps } from './touchable';
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   front: ReactNode;
@@ -18,11 +19,10 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
 const MOST_LINES = 4;
 
 /** A card in a list: its sides are stacked on a phone and side by side on a laptop. */
-export function CardRow({ front, back, leading, trailing, children, ...press }: Props) {
-  const colors = useColors();
+export function CardRow({ front, back, leading, children, ...row }: Props) {
   const wide = useIsWide();
-  const content = (
-    <>
+  return (
+    <ShelfRow {...row}>
       {leading}
       <Column gap="xs" grow>
         <View style={wide && styles.columns}>
@@ -35,19 +35,7 @@ export function CardRow({ front, back, leading, trailing, children, ...press }: 
         </View>
         {children}
       </Column>
-    </>
-  );
-  return (
-    <Row gap="none" style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
-      {press.onPress ? (
-        <Touchable {...press} style={styles.body}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.body}>{content}</View>
-      )}
-      {trailing}
-    </Row>
+    </ShelfRow>
   );
 }
 
@@ -57,15 +45,6 @@ export function BlankCardRow() {
 }
 
 const styles = StyleSheet.create({
-  body: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
-  },
   columns: { flexDirection: 'row', gap: space.xl },
   column: { flex: 1 },
 });

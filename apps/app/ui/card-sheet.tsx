@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { errorMessage } from '@/i18n/error-message';
-import { growsWithText, onEnterKey } from '@/platform/enter-key';
+import { growsWithText, useEnterKey } from '@/platform/enter-key';
 import { Button } from './button';
 import { FormField } from './form-field';
 import { Row } from './layout';
@@ -47,6 +47,8 @@ export function CardSheet({ title, card, onSave, onDelete, onClose, children }: 
       form.setError('root', { message: errorMessage(error) });
     }
   });
+  const enterInFront = useEnterKey(() => backRef.current?.focus());
+  const enterInBack = useEnterKey(() => void save());
   const field = {
     control: form.control,
     limit: LIMITS.cardSide,
@@ -62,14 +64,14 @@ export function CardSheet({ title, card, onSave, onDelete, onClose, children }: 
       {/* A phone's keyboard has no Shift+Enter, so there Enter breaks the line. */}
       <FormField
         {...field}
-        {...(wide && onEnterKey(() => backRef.current?.focus()))}
+        {...(wide && enterInFront)}
         name="front"
         label={t('cards.front')}
         autoFocus={wide}
       />
       <FormField
         {...field}
-        {...(wide && onEnterKey(() => void save()))}
+        {...(wide && enterInBack)}
         name="back"
         inputRef={backRef}
         label={t('cards.back')}

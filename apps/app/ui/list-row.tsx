@@ -15,10 +15,9 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   children?: ReactNode;
 }
 
-export function ListRow({ title, detail, leading, trailing, children, ...press }: Props) {
-  const colors = useColors();
-  const content = (
-    <>
+export function ListRow({ title, detail, leading, children, ...row }: Props) {
+  return (
+    <ShelfRow {...row}>
       {leading}
       <Column gap="none" grow>
         <Text variant="strong" numberOfLines={2}>
@@ -31,16 +30,25 @@ export function ListRow({ title, detail, leading, trailing, children, ...press }
         ) : null}
         {children}
       </Column>
-    </>
+    </ShelfRow>
   );
+}
+
+/** The frame of a row: its rule, its press area and the buttons beside that. */
+export function ShelfRow({
+  trailing,
+  children,
+  ...press
+}: Omit<Props, 'title' | 'detail' | 'leading'>) {
+  const colors = useColors();
   return (
     <Row gap="none" style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
       {press.onPress ? (
         <Touchable {...press} style={styles.body}>
-          {content}
+          {children}
         </Touchable>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <View style={styles.body}>{children}</View>
       )}
       {trailing}
     </Row>

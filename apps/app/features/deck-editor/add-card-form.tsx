@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useLocalQuery } from '@/data/use-local-query';
 import { errorMessage } from '@/i18n/error-message';
-import { growsWithText, onEnterKey } from '@/platform/enter-key';
+import { growsWithText, useEnterKey } from '@/platform/enter-key';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Column, Row } from '@/ui/layout';
@@ -34,6 +34,7 @@ export function AddCardForm({ deckId, entry, autoFocus, frontRef, backRef }: Pro
     if (entry.add()) frontRef.current?.focus();
   }
 
+  const enterIn = { front: useEnterKey(() => backRef.current?.focus()), back: useEnterKey(add) };
   const field = (name: 'front' | 'back') => (
     <FormField
       control={form.control}
@@ -52,7 +53,7 @@ export function AddCardForm({ deckId, entry, autoFocus, frontRef, backRef }: Pro
       autoFocus={autoFocus && name === 'front'}
       style={[growsWithText, { maxHeight: wide ? 160 : 88 }]}
       onChangeText={() => form.clearErrors(name)}
-      {...onEnterKey(name === 'front' ? () => backRef.current?.focus() : add)}
+      {...enterIn[name]}
     />
   );
 
