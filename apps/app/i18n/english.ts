@@ -1,3 +1,4 @@
+import { accounts, profile } from './en/accounts';
 import { common } from './en/common';
 import { draft } from './en/draft';
 import { errors, fieldErrors } from './en/errors';
@@ -13,6 +14,7 @@ import { tutor } from './en/tutor';
 
 export const english = {
   cards,
+  accounts,
   common,
   deck,
   draft,
@@ -26,6 +28,7 @@ export const english = {
   plans,
   search,
   quiz,
+  profile,
   shell,
   source,
   study,

@@ -1,5 +1,5 @@
 import type { SqliteConnection } from '@flashcard-quiz/client/store/sqlite-dialect';
-import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
 export async function openDatabase(name: string): Promise<SqliteConnection> {
   const db = await openDatabaseAsync(name, { useNewConnection: true });
@@ -10,3 +10,6 @@ export async function openDatabase(name: string): Promise<SqliteConnection> {
     close: () => db.closeAsync(),
   };
 }
+
+/** It must be closed first. */
+export const deleteDatabase = (name: string) => deleteDatabaseAsync(name);

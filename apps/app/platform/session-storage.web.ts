@@ -1,10 +1,21 @@
 // Holds only who is signed in. The token is in a cookie that scripts cannot read.
 const KEY = 'session';
 
-export const readStoredSession = () => Promise.resolve(localStorage.getItem(KEY));
+export const readStoredSession = () =>
+  Promise.resolve(sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY));
 
-export function writeStoredSession(value: string | null): Promise<void> {
-  if (value === null) localStorage.removeItem(KEY);
-  else localStorage.setItem(KEY, value);
+export function writeStoredSession(value: string | null, untilClosed?: boolean): Promise<void> {
+  const [storage, other] = untilClosed
+    ? [sessionStorage, localStorage]
+    : [localStorage, sessionStorage];
+  other.removeItem(KEY);
+  if (value === null) storage.removeItem(KEY);
+  else storage.setItem(KEY, value);
   return Promise.resolve();
+}
+
+/** Tells when another tab may have signed in or out. */
+export function watchStoredSession(listener: () => void): () => void {
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
 }

@@ -10,6 +10,7 @@ jest.mock('expo-sqlite', () => {
   const databases = new Map();
   return {
     databases,
+    deleteDatabaseAsync: async (name) => void databases.delete(name),
     async openDatabaseAsync(name) {
       if (!databases.has(name)) databases.set(name, openNodeSqlite());
       const { all } = databases.get(name);

@@ -1,5 +1,6 @@
 import type { Clock } from '@flashcard-quiz/core/time';
 import { v7 as uuid } from 'uuid';
+import { createAccount } from './account/account';
 import { createApi, type ApiOptions } from './api/api-client';
 import { createPlan } from './billing/plan';
 import type { Device } from './device';
@@ -30,6 +31,7 @@ export async function createClient(options: ClientOptions) {
   return {
     ...device,
     sync,
+    account: createAccount(device),
     drafts: createDrafts(device),
     generation: createGeneration(device),
     study: createStudy(device),

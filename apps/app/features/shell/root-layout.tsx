@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ClientProvider } from '@/data/client';
 import { SessionProvider, useSession } from '@/data/session';
+import { useSessionUpkeep } from '@/data/session-upkeep';
 import { Loading } from '@/ui/loading';
 import { StatusSlot } from '@/ui/status-slot';
 import { useIsWide } from '@/ui/theme';
@@ -37,16 +38,17 @@ export function RootLayout({ status }: { status?: ReactNode }) {
 }
 
 function Screens() {
-  const { session } = useSession();
+  const { session, welcome } = useSession();
   const signingIn = usePathname() === SIGN_IN;
   const wide = useIsWide();
+  useSessionUpkeep();
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {wide && session && !signingIn && <Sidebar />}
       <View style={{ flex: 1 }}>
         <Stack screenOptions={screenOptions} />
       </View>
-      {!session && !signingIn && <Redirect href={SIGN_IN} />}
+      {(!session || welcome) && !signingIn && <Redirect href={SIGN_IN} />}
     </View>
   );
 }

@@ -17,5 +17,9 @@ export const fieldErrors = {
   noFile: 'Choose a file first.',
   required: 'Fill this in.',
   tooLong: 'Too long: {{length}} of {{limit}} characters.',
+  usernameShort: 'Use at least 3 characters.',
+  usernameCharacters: 'Use letters, numbers and . _ - @ only, with no spaces.',
+  passwordShort: 'Use at least 8 characters.',
+  usernameTaken: apiErrors.username_taken,
   badCharacter: 'This has a character that cannot be saved.',
 };

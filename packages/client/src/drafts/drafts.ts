@@ -10,6 +10,10 @@ export function createDrafts({ store }: Device) {
   return {
     read: <T>(name: string) => readLocal<T>(store.db, keyOf(name)),
     save,
+    async hasAny(): Promise<boolean> {
+      const drafts = store.db.selectFrom('local').select('key').where('key', 'like', keyOf('%'));
+      return (await drafts.limit(1).executeTakeFirst()) !== undefined;
+    },
     discard: (name: string) => save(name, undefined),
   };
 }

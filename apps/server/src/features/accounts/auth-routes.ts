@@ -90,6 +90,11 @@ export function authHandlers(
       return sessions.start(user, options, exchange);
     },
 
+    async leave(_, { caller }) {
+      await sessions.endSoon(caller.sessionId);
+      return {};
+    },
+
     async logout(_, { caller, ...exchange }) {
       await db.deleteFrom('signIns').where('id', '=', caller.sessionId).execute();
       sessions.cookie.clear(exchange);

@@ -4,6 +4,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { clearExpiredRateLimits, forgetRateLimits } from '../../http/rate-limit';
 import type { Services } from '../../services';
+import { writeSynced } from '../sync/synced-writer';
 import { endSessions } from './sessions';
 
 const NO_IDENTITY = {
@@ -31,7 +32,8 @@ export function createDeletion({ config, db, jobs, clock }: Services) {
 
   /** Takes effect at once: nobody can sign in or see what was shared, and the username is free. */
   async function begin(userId: string) {
-    await db.transaction().execute(async (transaction) => {
+    // Holding the user's counter waits for a push that is under way.
+    await writeSynced(db, userId, async ({ db: transaction }) => {
       const user = await transaction
         .selectFrom('users')
         .select('username')
@@ -42,6 +44,11 @@ export function createDeletion({ config, db, jobs, clock }: Services) {
         .updateTable('users')
         .set({ ...NO_IDENTITY, deletedAt: clock() })
         .where('id', '=', userId)
+        .execute();
+      await transaction
+        .updateTable('deck')
+        .set({ visibility: 'private' })
+        .where('userId', '=', userId)
         .execute();
       await endSessions(transaction, userId);
       await tidying.send({}, { transaction });

@@ -19,6 +19,7 @@ import { createSessionCookie } from './session-cookie';
 const IDLE_LIFE = 180 * DAY;
 const SHARED_IDLE_LIFE = 30 * MINUTE;
 const SHARED_LONGEST_LIFE = 8 * HOUR;
+const TIME_TO_RELOAD = MINUTE;
 // Most requests then cost no write.
 const RENEW_EVERY = 5 * MINUTE;
 
@@ -106,7 +107,19 @@ export async function createSessions(services: Services, secret: Uint8Array<Arra
     return { userId: session.userId, sessionId: session.id };
   }
 
-  return { start, authenticate, cookie };
+  /** Dating the last visit back makes the next request, if one comes in time, renew the session. */
+  async function endSoon(sessionId: string) {
+    const now = clock();
+    await db
+      .updateTable('signIns')
+      .set({ expiresAt: now + TIME_TO_RELOAD, lastSeenAt: now - RENEW_EVERY })
+      .where('id', '=', sessionId)
+      .where('sharedComputer', '=', true)
+      .where('expiresAt', '>', now + TIME_TO_RELOAD)
+      .execute();
+  }
+
+  return { start, authenticate, endSoon, cookie };
 }
 
 /** Also withdraws the codes that the user approved and no device has claimed yet. */

@@ -182,6 +182,19 @@ describe('sessions', () => {
     expect(await isSignedIn(used)).toBe(false);
   });
 
+  test('on a shared computer it outlives a reload of the page, but not its closing', async () => {
+    const computer = await anotherDevice((await server.register()).username, {
+      sharedComputer: true,
+    });
+    await computer.call('leave');
+    now += MINUTE / 2;
+    expect(await isSignedIn(computer)).toBe(true);
+    now += 10 * MINUTE;
+    await computer.call('leave');
+    now += MINUTE;
+    expect(await isSignedIn(computer)).toBe(false);
+  });
+
   test('name and time zone can change, to valid values', async () => {
     const { call, request } = await server.register();
     await call('updateAccount', { displayName: ' Maria Clara ' });

@@ -74,6 +74,14 @@ export const authRoutes = {
     input: signInOptions.extend({ idToken: z.string().max(8000) }),
     output: signedIn,
   },
+  /** A shared computer's page is closing. Unless it was only reloading, the session soon ends. */
+  leave: {
+    method: 'POST',
+    path: '/auth/leave',
+    access: 'user',
+    input: z.object({}),
+    output: z.object({}),
+  },
   logout: {
     method: 'POST',
     path: '/auth/logout',

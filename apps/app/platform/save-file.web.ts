@@ -1,0 +1,8 @@
+import { MINUTE } from '@flashcard-quiz/core/time';
+
+export function saveFile(name: string, mimeType: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  return Promise.resolve();
+}
