@@ -23,7 +23,7 @@ export interface DeckDraft {
   createdAt: number;
 }
 
-const PREFIX = 'deckDraft:';
+const PREFIX = 'draft:generated:';
 
 export const keptCards = ({ cards }: DeckDraft) =>
   cards.map((card, index) => ({ ...card, index })).filter(({ removed }) => !removed);
