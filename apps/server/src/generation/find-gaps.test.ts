@@ -22,6 +22,7 @@ test.each([
     '[what] relieves fever (except in children)',
     'Aspirin',
   ],
+  ['• CBC: Complete Blood Count', 'CBC stands for [what]', 'Complete Blood Count'],
   ['Insulin\n• Lowers blood glucose', '[what] lowers blood glucose', 'Insulin'],
   ['Drug\tAntidote\nHeparin\tProtamine', '[what] is Antidote of Heparin', 'Protamine'],
   [
@@ -35,6 +36,7 @@ test.each([
 });
 
 test.each([
+  'Pf = Pext, so the work is known',
   'It is stored in the liver as glycogen.',
   'Pancreas\n• Glucagon: a hormone of alpha cells\n• Raises blood glucose',
 ])('no gap where the subject is unknown: %j', (text) => {

@@ -19,14 +19,14 @@ const CONNECTIVE = new RegExp(`^((${CONNECTIVES.replace(/\n +/g, '')}),? )+`, 'i
 const BRACKETED = / \((?!except|unless|only|not )[^()]*\)|\*+$/g;
 const INSERTION = /, (however|also (called|known as|referred to)|including|such as)[^,]*,/g;
 const AFTERTHOUGHT =
-  /(;|, (which|whose|while|whereas|so|but(?! not| only)|and (the|an?|it|they|then|thus)|such as|e\.g\.|(?!including|during)[a-z]{3,}ing(?= \S+ \S+ \S))| - e\.g\.)\s.*$/;
+  /(;|(?<!ing), (which|whose|while|whereas|so|but(?! not| only)|and (the|an?|it|they|then|thus)|such as|e\.g\.|(?!including|during)[a-z]{3,}ing(?= \S+ \S+ \S))| - e\.g\.)\s.*$/;
 const VAGUE_NOUN = oneOf(`
   people, persons?, humans?, individuals?, examples?, results?, ways?, things?, others?, times?,
   cases?, process, system, value, situation, difference, problem, approach(?:es)?, role, effects?,
   reasons?, purposes?, fact, question, term, goal, numbers?, kinds?, types?, forms?, parts?, day,
   one, two, lahat`);
 const POINTS_BACK: Record<Language, RegExp> = {
-  en: /\b(this|these|those|such|the (former|latter|following))\b|^\W*(it|they|he|she|we|you)\b/i,
+  en: /\b(this|these|those|such|for example|the (former|latter|following))\b|^\W*(it|they|he|she|we|you)\b/i,
   fil: /\b(ito|nito|iyon|noon|siya|sila|ako|ko|niya)\b/i,
 };
 
@@ -42,9 +42,12 @@ function statementOf(text: string): string {
     .replace(/[.!]$/, '');
 }
 
-function isFair({ before, after, answer }: Gap): boolean {
+function isFair({ before, asks, after, answer }: Gap): boolean {
   const question = `${before} ${after}`;
+  const splitsPhrase = asks.startsWith('how ') && /\bthe (\w+ing )?$/.test(before);
   return (
+    !splitsPhrase &&
+    answer.length > 1 &&
     wordCount(answer) <= MOST_WORDS.answer &&
     wordCount(question) <= MOST_WORDS.question &&
     !VAGUE_NOUN.test(answer.replace(/^(an? |the |ang )?(\w+est )?/i, '')) &&
@@ -57,13 +60,17 @@ function isFair({ before, after, answer }: Gap): boolean {
 export function contextFor({ before, after, answer }: Gap, { heading, kind }: Fact): string {
   const clues = termsOf(`${before} ${after}`);
   const subject = termsOf(heading);
+  const isFigureForLabel = before === '' && /^\W?\d/.test(answer);
   const isNeeded =
-    clues.length <= MOST_WORDS.unclearQuestion &&
-    kind !== 'list' &&
+    (clues.length <= MOST_WORDS.unclearQuestion || isFigureForLabel) &&
+    (kind !== 'list' || clues.length <= 2) &&
     !/^ (is the term|ang|ay) /.test(after);
   const adds = shareIn(subject, [...clues, ...answerTermsOf(answer)]) === 0;
   const isName =
-    isTerm(heading) && !heading.includes(' of ') && wordCount(heading) <= MOST_WORDS.heading;
+    /^\p{Lu}/u.test(heading) &&
+    isTerm(heading) &&
+    !heading.includes(' of ') &&
+    wordCount(heading) <= MOST_WORDS.heading;
   return isNeeded && adds && isName ? heading : '';
 }
 

@@ -43,10 +43,16 @@ function namingGaps(name: string, meaning: string, { language }: Fact): Gap[] {
   if (shapeOf(name).letters.endsWith('HH')) return [gapAtStart('who', `is ${meaning}`, name, 3)];
   if (/^V/.test(letters) && /^\w+[^s]s /.test(meaning))
     return [gapAtStart('what', meaning, name, 3)];
+  if (/^A?[JE][pobt]/.test(letters)) return [gapAtStart('what', `is ${meaning}`, name, 3)];
   if (/^D?[JN]*N[CMV]/.test(letters)) {
     return [gapAtStart('which term', `means that ${meaning}`, name, 2.5)];
   }
   return [gapAtStart('what', `is the term for ${meaning}`, name, 3)];
+}
+
+function isAbbreviationOf(label: string, value: string): boolean {
+  const initials = (value.match(/\b[A-Z]/g) ?? []).join('');
+  return label === initials;
 }
 
 /** Asks for what follows the label. */
@@ -66,7 +72,8 @@ export function labelGaps(statement: string, fact: Fact): Gap[] | null {
     const isWhole = sign === ':' && !label.includes(',');
     return isWhole ? [gapAtEnd(`${label}, `, 'what happens', value, 1)] : [];
   }
-  if (wordCount(label) > LONGEST_TERM_WORDS + 3 || label.length < 2) return [];
+  if (wordCount(label) > LONGEST_TERM_WORDS + 3 || !/[\p{L}\d]{3}|^(pH|[A-Z]{2})$/u.test(label))
+    return [];
 
   if (YEAR_OR_DATE.test(label)) {
     const asks = fact.language === 'fil' ? 'kailan' : 'when';
@@ -76,6 +83,10 @@ export function labelGaps(statement: string, fact: Fact): Gap[] | null {
   if (/^D[JN]*N[CMV]/.test(shapeOf(label).letters)) return [];
 
   if (shareIn(termsOf(label), termsOf(value)) === 1) return [];
+
+  if (isAbbreviationOf(label, value) && fact.language === 'en') {
+    return [gapAtEnd(`${label} stands for `, 'what', value, 3)];
+  }
 
   const forward = (worth: number) => valueGap(label, sign, value, fact, worth);
   const isFigure = /^\W?\d| = /.test(value);

@@ -25,7 +25,7 @@ const ENGLISH_SHAPES = [
 const NUMBER = String.raw`(?:\d+(?:[.,]\d+)*|(?:three|four|five|six|seven|eight|nine|ten|twelve)(?= ))`;
 const FIGURE = String.raw`(?:(?:[Aa]bout|approximately|around|[Oo]ver|nearly|some|at least|up to) )?[~₱$−-]?${NUMBER}(?:(?: to | ?[-–] ?)${NUMBER})?`;
 const AMOUNT = String.raw`${FIGURE} ?(?:%|° ?[CF]|percent|mm ?Hg|[mkcµnd]?[gLlm](?:\/\w+)?|[KMG]B|bpm)(?!\w)`;
-const DURATION = String.raw`${FIGURE} (?:(?:milli)?second|minute|hour|day|week|month|year)s?\b`;
+const DURATION = String.raw`${FIGURE} (?:ms|(?:milli)?second|minute|hour|day|week|month|year)s?\b`;
 const DATE = String.raw`(?:[A-Z][a-z]+ (?:\d{1,2}, )?)?(?:1\d|20)\d\d\b(?![-–,]\d|,? (?:and|or|at) \d)`;
 const LIST = '[^,]+(?:, [^,]+)*,? (?:and|or) [^,]+';
 /** Up to the sentence's first figure, so that half of a range or a list is never the answer. */
@@ -43,7 +43,7 @@ const WORDINGS = {
     rule(
       NO_FIGURE_YET,
       `(?!${DATE})${FIGURE}`,
-      '(?=(?: [a-z]+)? [a-z]+s\\b)(?! of )(?! (?:hour|minute|day|week|month|year))',
+      '(?=(?: [a-z]+)? [a-z]+s\\b)(?! of )(?! (?:ms|hour|minute|day|week|month|year))',
       1.5,
       'how many',
     ),
