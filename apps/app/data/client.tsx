@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useMemo, useState, type ReactNode } from
 import { openClient } from './open-client';
 import { createQueryClient, refreshOnChange } from './query-client';
 import { useSession, type Session } from './session';
+import { keepInSync } from './sync-triggers';
 
 const ClientContext = createContext<Client | null>(null);
 
@@ -36,6 +37,7 @@ export function ClientProvider({ loading, children }: { loading: ReactNode; chil
 function OpenClient({ client, children }: { client: Client; children: ReactNode }) {
   const queries = useMemo(() => createQueryClient(), []);
   useEffect(() => refreshOnChange(queries, client.store), [queries, client]);
+  useEffect(() => keepInSync(client), [client]);
   return (
     <ClientContext value={client}>
       <QueryClientProvider client={queries}>{children}</QueryClientProvider>

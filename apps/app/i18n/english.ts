@@ -10,6 +10,7 @@ import { quiz } from './en/quiz';
 import { shell } from './en/shell';
 import { source } from './en/source';
 import { study } from './en/study';
+import { sync } from './en/sync';
 import { tutor } from './en/tutor';
 
 export const english = {
@@ -32,6 +33,7 @@ export const english = {
   shell,
   source,
   study,
+  sync,
   trash,
   tutor,
 };

@@ -1,6 +1,6 @@
 import { rulesOf } from '../records/tables';
 import type { Change } from './change';
-import { stampOf, type Row, type Stamps, type Value } from './row';
+import { stampOf, type Row, type Value } from './row';
 import type { RowSet } from './row-set';
 
 // Invariant: the same changes give the same rows in any order and however often they are applied,

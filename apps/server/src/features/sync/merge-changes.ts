@@ -39,7 +39,10 @@ export async function mergeChanges(
 ) {
   const entries = sent.map(readChange);
   const valid = entries.flatMap(({ change, isValid }) => (change && isValid ? [change] : []));
-  await takeTombstones(writer, valid.filter(({ table }) => table === 'tombstone') as Row[]);
+  await takeTombstones(
+    writer,
+    valid.filter(({ table }) => table === 'tombstone'),
+  );
 
   const batch = await loadBatch(writer, entries, pulledUpTo);
   const { rows, toSendBack } = batch;
