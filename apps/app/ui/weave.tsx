@@ -1,90 +1,78 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { radius, useColors, type Colors } from './theme';
+import { radius, useColors } from './theme';
 
-const STRANDS = 9;
-const MIDDLE = (STRANDS - 1) / 2;
-const LOGO_RINGS = [1, 0, 2, 0, 1, 1, 0, 2, 2];
+const TILE = 12;
+const HALF = TILE / 2;
+const DIAMOND_RADII = [4.5, 3, 1.5];
+const SOFT_DYE = 0.4;
 
-/** Which dye each diamond ring takes, from the centre out. Neighbours differ, so none is plain. */
-function ringsOf(seed: string): number[] {
+const diamond = (x: number, y: number, r: number) =>
+  `M${x} ${y - r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`;
+const nested = (x: number, y: number, radii: number[]) =>
+  radii.map((r) => diamond(x, y, r)).join('');
+const atEach = (places: number[], draw: (x: number, y: number) => string) =>
+  places.flatMap((x) => places.map((y) => draw(x, y))).join('');
+
+/** Each motif is a strong and a soft dye. Nested diamonds become rings under the even-odd rule. */
+const LOGO = { strong: nested(HALF, HALF, DIAMOND_RADII), soft: '' };
+const MOTIFS = [
+  { strong: nested(HALF, HALF, [6, 4, 2]), soft: atEach([0, TILE], (x, y) => diamond(x, y, 4)) },
+  { strong: atEach([3, 9], (x, y) => nested(x, y, [3, 1.2])), soft: diamond(HALF, HALF, 2) },
+  { strong: atEach([0, TILE], (x, y) => nested(x, y, [6, 4, 2])), soft: diamond(HALF, HALF, 4) },
+  { strong: nested(HALF, TILE, [12, 10, 4, 2]), soft: nested(HALF, TILE, [16, 14, 8, 6]) },
+  { strong: nested(0, HALF, [12, 10, 4, 2]), soft: nested(0, HALF, [16, 14, 8, 6]) },
+  { strong: diamond(HALF, HALF, 4), soft: nested(HALF, HALF, [12, 9, 7.5, 5.5]) },
+  { strong: atEach([2, 6, 10], (x, y) => diamond(x, y, 2)), soft: '' },
+];
+
+function patternOf(seed: string | undefined) {
+  if (!seed) return { ...LOGO, inverted: true };
   let hash = 7;
   for (const character of seed) hash = (Math.imul(hash, 31) + character.charCodeAt(0)) >>> 0;
-  let dye = hash % 3;
-  return LOGO_RINGS.map((_, ring) => (dye = (dye + 1 + ((hash >>> (ring + 4)) & 1)) % 3));
-}
-
-function cellsOf(
-  dyeAt: (x: number, y: number) => number | undefined,
-  dye: number,
-  columns: number,
-  rows: number,
-) {
-  let path = '';
-  for (let y = 0; y < rows; y++) {
-    for (let x = 0; x < columns; x++) if (dyeAt(x, y) === dye) path += `M${x} ${y}h1v1h-1z`;
-  }
-  return path;
-}
-
-function Mat({
-  dyeAt,
-  columns,
-  rows,
-  cell,
-  colors,
-}: {
-  dyeAt: (x: number, y: number) => number | undefined;
-  columns: number;
-  rows: number;
-  cell: number;
-  colors: Colors;
-}) {
-  return (
-    <Svg
-      width={columns * cell}
-      height={rows * cell}
-      viewBox={`0 0 ${columns} ${rows}`}
-      style={{ flexShrink: 0 }}
-    >
-      <Rect width={columns} height={rows} fill={colors.accentWash} />
-      <Path d={cellsOf(dyeAt, 1, columns, rows)} fill={colors.accent} />
-      <Path d={cellsOf(dyeAt, 2, columns, rows)} fill={colors.accent} opacity={0.38} />
-    </Svg>
-  );
+  return { ...(MOTIFS[hash % MOTIFS.length] ?? LOGO), inverted: (hash >>> 8) % 2 === 1 };
 }
 
 /** A deck's own mat pattern, from its id. Without a seed it is the app's logo. */
 export const Weave = memo(function Weave({ seed, size = 45 }: { seed?: string; size?: number }) {
-  const rings = seed ? ringsOf(seed) : LOGO_RINGS;
-  const dyeAt = (x: number, y: number) => rings[Math.abs(x - MIDDLE) + Math.abs(y - MIDDLE)];
+  const { accent, accentWash } = useColors();
+  const { strong, soft, inverted } = patternOf(seed);
+  const dye = inverted ? accentWash : accent;
   return (
     <View
       aria-hidden
       style={{ width: size, height: size, borderRadius: radius.control, overflow: 'hidden' }}
     >
-      <Mat
-        dyeAt={dyeAt}
-        columns={STRANDS}
-        rows={STRANDS}
-        cell={size / STRANDS}
-        colors={useColors()}
-      />
+      <Svg width={size} height={size} viewBox={`0 0 ${TILE} ${TILE}`}>
+        <Rect width={TILE} height={TILE} fill={inverted ? accent : accentWash} />
+        <Path d={strong} fill={dye} fillRule="evenodd" />
+        {soft !== '' && <Path d={soft} fill={dye} fillRule="evenodd" opacity={SOFT_DYE} />}
+      </Svg>
     </View>
   );
 });
 
-const BAND = { columns: 257, rows: 5, cell: 3 };
+const BAND = { width: 768, height: 16 };
+const bandDiamonds = (offset: number, radii: number[]) =>
+  Array.from({ length: BAND.width / 32 + 1 }, (_, index) =>
+    nested(index * 32 + offset, 8, radii),
+  ).join('');
+const BAND_STRONG = bandDiamonds(0, [8, 3]);
+const BAND_SOFT = bandDiamonds(16, [5]);
 
-/** The same pattern as a strip, for the top edge of a card. */
+/** A strip of diamonds, for the top edge of a card. */
 export const WeaveBand = memo(function WeaveBand({ seed }: { seed?: string }) {
-  const rings = seed ? ringsOf(seed) : LOGO_RINGS;
-  const dyeAt = (x: number, y: number) =>
-    rings[Math.abs((x % (STRANDS - 1)) - MIDDLE) + Math.abs(y - 2)];
+  const { accent, accentWash } = useColors();
+  const { inverted } = patternOf(seed);
+  const dye = inverted ? accentWash : accent;
   return (
     <View aria-hidden style={{ alignSelf: 'stretch', alignItems: 'center', overflow: 'hidden' }}>
-      <Mat dyeAt={dyeAt} {...BAND} colors={useColors()} />
+      <Svg {...BAND} style={{ flexShrink: 0 }}>
+        <Rect {...BAND} fill={inverted ? accent : accentWash} />
+        <Path d={BAND_STRONG} fill={dye} fillRule="evenodd" />
+        <Path d={BAND_SOFT} fill={dye} opacity={SOFT_DYE} />
+      </Svg>
     </View>
   );
 });

@@ -23,7 +23,9 @@ export function StreakFigures() {
               {label}
             </Text>
           </Row>
-          <Text variant="title">{days === undefined ? ' ' : t('profile.days', { count: days })}</Text>
+          <Text variant="title">
+            {days === undefined ? ' ' : t('profile.days', { count: days })}
+          </Text>
         </Panel>
       ))}
     </Row>
