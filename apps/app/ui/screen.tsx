@@ -31,7 +31,9 @@ export const pageColumn = {
   width: '100%',
   maxWidth: CONTENT_WIDTH,
   alignSelf: 'center',
-  paddingHorizontal: space.lg,
+  // Longhands, because on the web an inline shorthand would override a style sheet's sides.
+  paddingLeft: space.lg,
+  paddingRight: space.lg,
 } as const;
 
 export function Screen({
@@ -61,7 +63,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View role="main" style={[styles.fill, safeArea, { backgroundColor: colors.ground }]}>
-        <Row gap="none" style={[pageColumn, styles.header, parent && styles.headerWithBack]}>
+        <Row gap="none" style={[styles.header, parent && styles.headerWithBack]}>
           {parent && (
             <IconButton
               icon={mdiArrowLeft}
@@ -101,7 +103,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { minHeight: 64, paddingRight: space.xs },
+  header: { ...pageColumn, minHeight: 64, paddingRight: space.xs },
   headerWithBack: { paddingLeft: space.xs },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
   footer: { paddingVertical: space.md },

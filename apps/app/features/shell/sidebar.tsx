@@ -4,6 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/data/use-online';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { StatusSlot } from '@/ui/status-slot';
@@ -16,6 +17,7 @@ import { PLACES } from './places';
 export function Sidebar() {
   const { t } = useTranslation();
   const colors = useColors();
+  const online = useOnline();
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -45,6 +47,7 @@ export function Sidebar() {
           <Button
             icon={mdiCreationOutline}
             label={t('shell.makeWithAi')}
+            disabled={!online}
             onPress={() => router.navigate('/generate')}
           />
         </Column>

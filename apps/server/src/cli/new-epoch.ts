@@ -1,11 +1,7 @@
-import { pino } from 'pino';
-import { readConfig } from '../config';
-import { connect, openDatabase } from '../db/database';
 import { startNewEpoch } from '../features/sync/cursor';
+import { withDatabase } from './with-database';
 
-export async function newEpoch(env = process.env) {
-  const config = readConfig(env);
-  const db = await openDatabase(await connect(config, pino({ level: config.logLevel })));
-  const accounts = await startNewEpoch(db).finally(() => db.destroy());
+export async function newEpoch() {
+  const accounts = await withDatabase(startNewEpoch);
   console.log(`Devices will send all that they hold at their next sync. Accounts: ${accounts}`);
 }

@@ -108,6 +108,6 @@ function encodeRequest(route: Route, input: unknown) {
   const json = JSON.stringify(values);
   const headers = { 'content-type': 'application/json' };
   if (json.length < SMALLEST_COMPRESSED_BODY) return { path, body: json, headers };
-  const body = gzipSync(strToU8(json)) as Uint8Array<ArrayBuffer>;
+  const body = gzipSync(strToU8(json));
   return { path, body, headers: { ...headers, 'content-encoding': 'gzip' } };
 }
