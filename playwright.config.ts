@@ -16,6 +16,7 @@ export default defineConfig({
     viewport: { width: 360, height: 740 },
     locale: 'en-PH',
     timezoneId: 'Asia/Manila',
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     // With no Chromium on the PATH, Playwright uses the one that it installed itself.
     launchOptions: { executablePath: process.env.CHROMIUM ?? onPath.find(existsSync) },

@@ -4,12 +4,15 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { glob } from 'tinyglobby';
+import { escapePath, glob } from 'tinyglobby';
+import { generateSW } from 'workbox-build';
 import { appFolder, runExpo } from './expo';
 import { projectFolder } from './project.js';
 
 const websiteFolder = join(appFolder, 'dist');
 const STAMP = '.sources';
+const SERVER_PAGES =
+  /^\/(privacy|delete-account|account|ai|auth|billing|files|health|sync)([/?]|$)/;
 
 /** Builds the website, unless it was built from these very sources. */
 export async function buildWebsite(): Promise<void> {
@@ -21,6 +24,7 @@ export async function buildWebsite(): Promise<void> {
   // Built aside, so that a build that fails or is stopped leaves the last good one in place.
   const staging = join(appFolder, '.expo', 'website');
   await runExpo(['export', '--platform', 'web', '--output-dir', staging]);
+  await writeServiceWorker(staging);
   await precompress(staging);
   await writeFile(join(staging, STAMP), sources);
   await rm(websiteFolder, { recursive: true, force: true });
@@ -39,6 +43,27 @@ async function hashSources(): Promise<string> {
   for (const file of files.sort())
     hash.update(file).update(await readFile(join(projectFolder, file)));
   return hash.digest('hex');
+}
+
+async function writeServiceWorker(folder: string): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    // Expo keeps a library's assets under node_modules, perhaps by way of a dotted folder.
+    globPatterns: await glob('**', { cwd: folder, dot: true, ignore: ['metadata.json'] }).then(
+      (files) => files.map(escapePath),
+    ),
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    // These have a hash in their name, so the copies that the page has just loaded will do.
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [SERVER_PAGES],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
 async function precompress(folder: string): Promise<void> {

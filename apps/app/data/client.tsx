@@ -1,6 +1,7 @@
 import type { Client } from '@flashcard-quiz/client/create-client';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { watchOtherTabs } from '@/platform/database';
 import { openClient } from './open-client';
 import { createQueryClient, refreshOnChange } from './query-client';
 import { useSession, type Session } from './session';
@@ -37,6 +38,7 @@ export function ClientProvider({ loading, children }: { loading: ReactNode; chil
 function OpenClient({ client, children }: { client: Client; children: ReactNode }) {
   const queries = useMemo(() => createQueryClient(), []);
   useEffect(() => refreshOnChange(queries, client.store), [queries, client]);
+  useEffect(() => watchOtherTabs(() => void queries.invalidateQueries()), [queries]);
   useEffect(() => keepInSync(client), [client]);
   return (
     <ClientContext value={client}>

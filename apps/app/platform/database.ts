@@ -13,3 +13,6 @@ export async function openDatabase(name: string): Promise<SqliteConnection> {
 
 /** It must be closed first. */
 export const deleteDatabase = (name: string) => deleteDatabaseAsync(name);
+
+/** Only the website has other tabs. */
+export const watchOtherTabs: (listener: () => void) => () => void = () => () => {};

@@ -1,8 +1,9 @@
 // Holds only who is signed in. The token is in a cookie that scripts cannot read.
 const KEY = 'session';
 
+// Blocked storage throws, and that must reach the caller as a rejection.
 export const readStoredSession = () =>
-  Promise.resolve(sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY));
+  Promise.resolve().then(() => sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY));
 
 export function writeStoredSession(value: string | null, untilClosed?: boolean): Promise<void> {
   const [storage, other] = untilClosed

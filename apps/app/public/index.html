@@ -8,6 +8,9 @@
     />
     <meta name="description" content="Free flashcards, quizzes and AI decks that work offline." />
     <meta name="color-scheme" content="light dark" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Flashcard Quiz</title>
     <style>
       html {

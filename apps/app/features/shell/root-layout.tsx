@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ClientProvider } from '@/data/client';
 import { SessionProvider, useSession } from '@/data/session';
 import { useSessionUpkeep } from '@/data/session-upkeep';
+import { useOfflineWebsite } from '@/platform/use-offline-website';
 import { Loading } from '@/ui/loading';
 import { StatusSlot } from '@/ui/status-slot';
 import { useIsWide } from '@/ui/theme';
@@ -42,6 +43,7 @@ function Screens() {
   const signingIn = usePathname() === SIGN_IN;
   const wide = useIsWide();
   useSessionUpkeep();
+  useOfflineWebsite(session !== null && !session.sharedComputer);
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {wide && session && !signingIn && <Sidebar />}

@@ -6,6 +6,14 @@ const apiErrors = Object.fromEntries(
 
 export const errors = {
   ...apiErrors,
+  storage: {
+    insecure:
+      'This browser cannot save your work at an http:// address. Open the https:// address.',
+    blocked:
+      'This browser is not letting the site save your work. Leave private mode or allow site data, then try again.',
+    full: 'This device is out of storage, so that was not saved. Free some space and try again.',
+    busy: 'Another tab is holding your decks. Close it and try again.',
+  },
   unexpected: 'Something went wrong, and that was not saved. Try again.',
 };
 

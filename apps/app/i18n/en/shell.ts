@@ -9,5 +9,7 @@ export const shell = {
   makeWithAi: 'Make with AI',
   notFound: 'Page not found',
   notFoundMessage: 'This address leads nowhere. It may be mistyped or out of date.',
+  updateReady: 'A new version is ready.',
+  update: 'Update',
   goHome: 'Go to Home',
 };
