@@ -1,6 +1,6 @@
 import { button, createDeck, field, ISLANDS, openLibrary } from './support/decks';
 import { continueAsGuest } from './support/getting-in';
-import { startRegistered } from './support/registered';
+import { signInLike, startRegistered } from './support/registered';
 import { expect, test } from './support/test';
 
 const deckRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title} \\d`) });
@@ -89,15 +89,6 @@ test.describe('with an account', () => {
     await startRegistered(page);
     await page.goto('/');
   });
-
-  /** Gives the other browser the session and none of the data. */
-  async function signInLike(page, other) {
-    await other.context().addCookies(await page.context().cookies());
-    await other.goto('/health');
-    const session = await page.evaluate(() => localStorage.getItem('session'));
-    await other.evaluate((stored) => localStorage.setItem('session', stored), session);
-    return other;
-  }
 
   async function expectAfterSync(other, path, target) {
     await expect(async () => {

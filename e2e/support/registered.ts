@@ -11,3 +11,12 @@ export async function startRegistered(page: Page) {
     localStorage.setItem('session', JSON.stringify({ user }));
   }, TEST_PASSWORD);
 }
+
+/** Gives the other browser the session and none of the data. */
+export async function signInLike(page: Page, other: Page) {
+  await other.context().addCookies(await page.context().cookies());
+  await other.goto('/health');
+  const session = await page.evaluate(() => localStorage.getItem('session'));
+  await other.evaluate((stored) => localStorage.setItem('session', stored), session);
+  return other;
+}

@@ -29,8 +29,8 @@ export function CheckRow({ label, detail, checked, disabled, onChange }: Props) 
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      aria-disabled={disabled}
-      onPress={disabled ? undefined : () => onChange(!checked)}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
       style={styles.row}
     >
       <Column style={disabled && styles.dimmed}>
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
+    opacity: 1,
   },
   dimmed: { opacity: 0.35 },
 });

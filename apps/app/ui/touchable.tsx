@@ -42,7 +42,7 @@ export function Touchable({
       {...spaceKey}
       role={role}
       disabled={disabled}
-      style={[styles.clipped, style, disabled && styles.disabled]}
+      style={[styles.clipped, disabled && styles.disabled, style]}
     >
       {({ pressed, hovered }) => (
         <>
