@@ -10,7 +10,7 @@ export const isEveryAddress = (host: string) => host === '0.0.0.0' || host === '
 
 export async function listen(app: RequestListener, { host, port }: Config) {
   // Longer than the gap between a device's polls, which then need no new handshake.
-  const server = createServer({ keepAliveTimeout: 75 * SECOND }, app).listen(port, host);
+  const server = createServer({ keepAliveTimeout: 150 * SECOND }, app).listen(port, host);
   await once(server, 'listening').catch((cause: NodeJS.ErrnoException) => {
     throw new Error(
       cause.code === 'EADDRINUSE'
