@@ -1,5 +1,4 @@
 import { openTestClient } from '@flashcard-quiz/client/testing/test-client';
-import { TABLE_NAMES } from '@flashcard-quiz/core/records/tables';
 import { PURGE_JOB } from '@flashcard-quiz/server/features/sync/routes';
 import { startTestServer } from '@flashcard-quiz/server/testing/test-server';
 import { afterAll, beforeAll } from 'vitest';
@@ -73,19 +72,4 @@ export function rate(device, cardIds, result = 'easy') {
   return device.store.write((writer) => writer.create('review', reviews));
 }
 
-export function rowsOf(device, table) {
-  return device.store.db.selectFrom(table).selectAll().orderBy('id').execute();
-}
-
-export async function rowOf(device, table, id) {
-  return (await rowsOf(device, table)).find((row) => row.id === id);
-}
-
-/** All that a student can see. */
-export async function contentOf(device) {
-  const content = {};
-  for (const table of TABLE_NAMES.filter((name) => name !== 'tombstone')) {
-    content[table] = (await rowsOf(device, table)).map(({ stamps, ...row }) => row);
-  }
-  return content;
-}
+export { contentOf, rowOf, rowsOf } from './content';
