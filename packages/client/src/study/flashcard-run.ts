@@ -16,6 +16,8 @@ interface FlashcardState {
   plan: FlashcardPlan;
   /** The first is the card on screen. */
   upcoming: Flashcard[];
+  /** The seed that `upcoming` was read with. It trails the plan's until the next read. */
+  orderSeed: FlashcardPlan['shuffleSeed'];
   history: { card: Flashcard; rating: FlashcardRating }[];
   easy: number;
   hard: number;
@@ -34,15 +36,13 @@ async function readState({ store }: Device, session: Session, plan: FlashcardPla
   return {
     plan,
     upcoming: await readUpcoming(store.db, session, plan),
+    orderSeed: plan.shuffleSeed,
     history: await readHistory(store.db, session.id),
     ...(await readCounts(store.db, session, plan.hardOnly)),
   };
 }
 
 export class FlashcardRun extends Run<FlashcardState> {
-  /** A change from elsewhere does not push the card off the screen. A new order does. */
-  private keepsCard = true;
-
   static async open(device: Device, request: FlashcardRequest): Promise<FlashcardRun> {
     const {
       deckId,
@@ -94,7 +94,6 @@ export class FlashcardRun extends Run<FlashcardState> {
     const { session } = this;
     const { isSaved, left, history, plan: before } = this.state();
     const plan = { ...before, ...options };
-    if (plan.shuffleSeed !== before.shuffleSeed) this.keepsCard = false;
 
     if (isSaved || history.length > 0) {
       await this.perform({ plan }, async (writer) => {
@@ -102,7 +101,7 @@ export class FlashcardRun extends Run<FlashcardState> {
         return false;
       });
     } else this.show({ plan });
-    if (!this.keepsCard) this.refresh();
+    if (plan.shuffleSeed !== before.shuffleSeed) this.refresh();
   }
 
   protected async read(): Promise<FlashcardState> {
@@ -110,8 +109,9 @@ export class FlashcardRun extends Run<FlashcardState> {
     const state = await readState(this.device, this.session, plan);
     if (plan !== this.state().plan) return this.read();
 
-    const shownId = this.keepsCard && this.state().upcoming[0]?.id;
-    this.keepsCard = true;
+    // A change from elsewhere does not push the card off the screen. A new order does.
+    const { orderSeed, upcoming } = this.state();
+    const shownId = orderSeed === plan.shuffleSeed && upcoming[0]?.id;
     const shown = state.upcoming.filter(({ id }) => id === shownId);
     return { ...state, upcoming: [...shown, ...state.upcoming.filter(({ id }) => id !== shownId)] };
   }
