@@ -91,10 +91,10 @@ function Review({ draft }: { draft: DeckDraft }) {
   const save = useAction(
     async ({ generation, drafts }, into: { deckId: string } | { title: string }) => {
       const keptForm = await drafts.read<KeptForm>(KEPT_FORM);
+      if (keptForm?.draftId === draft.id) await drafts.discard(KEPT_FORM);
       const deckId = await generation.save(draft.id, into);
       router.replace(`/decks/${deckId}`);
       showToast(t('draft.saved', { count }));
-      if (keptForm?.draftId === draft.id) await drafts.discard(KEPT_FORM);
     },
   );
 
